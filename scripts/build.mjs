@@ -1,0 +1,3 @@
+import { installAndBuild } from './lib/steps.mjs';
+
+await installAndBuild();

@@ -1,0 +1,47 @@
+// npm test [-- suite [filter…]] runs every suite, or one suite's files whose path has a filter in it.
+import { join } from 'node:path';
+import { ensureChromium } from './lib/chromium.mjs';
+import { findPostgres, startPostgres } from './lib/postgres.mjs';
+import { ROOT, run } from './lib/run.mjs';
+import { filesIn } from './lib/stale.mjs';
+import { buildServer, install, installAndBuild } from './lib/steps.mjs';
+
+const [chosen, ...filters] = process.argv.slice(2);
+
+/** @type {(folder: string, env?: NodeJS.ProcessEnv) => void} */
+function nodeTests(folder, env) {
+  const files = filesIn(join(ROOT, folder), new Set(['node_modules'])).filter(
+    (file) => file.endsWith('.test.ts') && (!filters.length || filters.some((part) => file.includes(part))),
+  );
+  run(process.execPath, ['--import', 'tsx', '--test', '--test-reporter=spec', ...files], { env });
+}
+
+const SUITES = {
+  domain: () => nodeTests('domain'),
+  async api() {
+    await buildServer();
+    nodeTests('backend');
+  },
+  async postgres() {
+    if (findPostgres()) return nodeTests('backend/src', { TEST_DATABASE_URL: (await startPostgres()).url });
+    console.log('Skipped: PostgreSQL is not installed.');
+    if (process.env.CI) process.exit(1);
+  },
+  app: () =>
+    run(process.execPath, [join(ROOT, 'node_modules/jest/bin/jest.js'), ...filters], { cwd: join(ROOT, 'frontend') }),
+  async browser() {
+    await installAndBuild();
+    ensureChromium();
+    run(process.execPath, ['node_modules/@playwright/test/cli.js', 'test', '-c', 'e2e', ...filters]);
+  },
+};
+
+if (chosen && !Object.hasOwn(SUITES, chosen)) {
+  console.error(`No suite is called ${chosen}. There are: ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(2);
+}
+await install();
+for (const name of chosen ? [chosen] : Object.keys(SUITES)) {
+  console.log(`\n== ${name} tests`);
+  await SUITES[name]();
+}
