@@ -1,0 +1,68 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+
+/** A calendar day, `YYYY-MM-DD`. */
+export type Day = string;
+/** A moment in UTC, as `Date.toISOString` writes it. Instants sort as text. */
+export type Instant = string;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+const dayOfUtc = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
+
+export function isDay(text: string): boolean {
+  const ms = Date.parse(text);
+  return /^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(text) && !Number.isNaN(ms) && dayOfUtc(ms) === text;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name }).format(0);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function wallClock(at: Instant, tz: string): string {
+  const date = new Date(at);
+  return new Date(date.getTime() + tzOffset(tz, date) * MINUTE_MS).toISOString();
+}
+
+export function farmDay(at: Instant, tz: string): Day {
+  return wallClock(at, tz).slice(0, 10);
+}
+
+/** The farm's clock at that instant, `HH:mm`. */
+export function farmTime(at: Instant, tz: string): string {
+  return wallClock(at, tz).slice(11, 16);
+}
+
+export function farmInstant(day: Day, time: string, tz: string): Instant {
+  const [year = 0, month = 1, date = 1, hours = 0, minutes = 0] = `${day}-${time}`.split(/[-:]/).map(Number);
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, tz).getTime()).toISOString();
+}
+
+export function startOfFarmDay(day: Day, tz: string): Instant {
+  return farmInstant(day, '00:00', tz);
+}
+
+export function endOfFarmDay(day: Day, tz: string): Instant {
+  return shiftInstant(startOfFarmDay(shiftDay(day, 1), tz), -1);
+}
+
+export function shiftInstant(at: Instant, ms: number): Instant {
+  return new Date(Date.parse(at) + ms).toISOString();
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOfUtc(Date.parse(day) + days * DAY_MS);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function farmDaysBetween(from: Instant, to: Instant, tz: string): number {
+  return daysBetween(farmDay(from, tz), farmDay(to, tz));
+}

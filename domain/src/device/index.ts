@@ -1,0 +1,4 @@
+export * from './copy';
+export * from './overlay';
+export * from './records';
+export * from './wire';

@@ -1,0 +1,11 @@
+export * from './batch';
+export * from './batchView';
+export * from './book';
+export * from './events';
+export * from './guards';
+export * from './judge';
+export * from './place';
+export { CHECKPOINT_EVERY, type Rewrite } from './replay';
+export * from './schemas';
+export * from './source';
+export * from './tallies';
