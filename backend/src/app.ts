@@ -1,0 +1,52 @@
+import { notFound } from '@aquafarm/domain';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
+import { batchRoutes } from './batches/routes';
+import type { Context } from './context';
+import { farmRoutes } from './farms/routes';
+import { PUBLIC, requireSessions } from './http/authentication';
+import { answerError } from './http/errors';
+import { webApp } from './http/webApp';
+import { syncRoutes } from './sync/routes';
+
+const AREAS = [accountRoutes, farmRoutes, batchRoutes, syncRoutes];
+
+async function api(app: FastifyInstance, context: Context): Promise<void> {
+  await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
+  await app.register(rateLimit, { global: false });
+  requireSessions(app, context);
+
+  app.get('/health', PUBLIC, async () => {
+    await context.db.selectFrom('farms').select('id').limit(1).execute();
+    return { status: 'ok' };
+  });
+  for (const addRoutes of AREAS) addRoutes(app, context);
+}
+
+/** The API, and the web app if its build's folder is given. */
+export function buildApp(context: Context, webRoot?: string): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: 2 * 1024 * 1024,
+    trustProxy: context.settings.trustProxy ?? false,
+    frameworkErrors: answerError,
+    logger: {
+      level: context.settings.logLevel,
+      // The route's pattern and not its address, which can hold a trace token.
+      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
+    },
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('address')));
+  // Any origin may call: a request proves itself with a token, never with a cookie.
+  app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  app.register((scope) => api(scope, context));
+
+  if (webRoot) {
+    app.get('/', (_, reply) => reply.redirect('/app/'));
+    app.register(webApp, { prefix: '/app', root: webRoot });
+  }
+  return app;
+}
