@@ -47,5 +47,4 @@ export function buildWeb() {
 export async function installAndBuild() {
   await install();
   await buildServer();
-  await buildWeb();
 }

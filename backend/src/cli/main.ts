@@ -5,7 +5,7 @@ import { serve } from './serve';
 
 const program = new Command('aquafarm').description('Batch records and traceability for fish farms.').version(version);
 
-program.command('serve').description('serve the API and the web app').action(serve);
+program.command('serve').description('serve the API').action(serve);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetupError ? `aquafarm: ${error.message}` : error);

@@ -1,15 +1,11 @@
-import { fileURLToPath } from 'node:url';
 import { buildApp } from '../app';
 import { SetupError } from '../settings';
 import { openContext } from './openContext';
 
-// The bundle is dist/server/main.mjs, beside dist/web.
-const WEB_ROOT = fileURLToPath(new URL('../web', import.meta.url));
-
 export async function serve(): Promise<void> {
   const context = await openContext();
   const { host, port } = context.settings;
-  const app = buildApp(context, WEB_ROOT);
+  const app = buildApp(context);
   app.addHook('onClose', () => context.db.destroy());
   const address = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();
@@ -17,5 +13,5 @@ export async function serve(): Promise<void> {
     throw new SetupError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
-  console.log(`AquaFarm is running at ${address}/app/`);
+  console.log(`AquaFarm is running at ${address}`);
 }

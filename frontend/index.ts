@@ -1,5 +1,0 @@
-import '@/i18n/polyfills';
-import { registerRootComponent } from 'expo';
-import App from './App';
-
-registerRootComponent(App);
