@@ -9,7 +9,7 @@ import {
   type Change,
   type Verdict,
 } from '@aquafarm/domain';
-import type { Access } from '../farms/access';
+import { ownerOf, type Access } from '../farms/access';
 import type { FarmWrite } from '../farms/farmWrite';
 import { UnitLookup } from '../farms/units';
 import { notify } from '../notifications/notify';
@@ -21,6 +21,11 @@ async function requireUnit(write: FarmWrite, { add, remove }: Change): Promise<v
   if (!id) return;
   const unit = await write.part(UnitLookup).find(id);
   if (!unit || (unit.deleted_at && !remove)) throw notFound('unit');
+}
+
+async function requireFeedLot({ db, farmId }: FarmWrite, { add }: Change): Promise<void> {
+  if (add?.type !== 'feeding') return;
+  if ((await ownerOf(db, 'feed_lots', add.payload.feed_lot_id)) !== farmId) throw notFound('feed lot');
 }
 
 async function codeOf(write: FarmWrite, batchId: string): Promise<string> {
@@ -62,6 +67,7 @@ export async function changeLedger(
   { reason }: { reason?: string },
 ): Promise<Verdict> {
   await requireUnit(write, change);
+  await requireFeedLot(write, change);
   const verdict = await judgeAndWarn(write, access, change);
   await requireNoPlantResultLost(write, change);
 

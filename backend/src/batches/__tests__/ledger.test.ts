@@ -48,3 +48,16 @@ test('strangers, feeders and malformed input are refused', async () => {
   assertRefused(await (await farm.join('feeder')).offer(id, 'recount', ago(1), { count: 5 }), 403, 'forbidden');
   assert.equal(assertRefused(await farm.offer(id, 'mortality', ago(1), { count: '5' }), 400, 'invalid').field, 'count');
 });
+
+test('lineage lists a split, and a feeding needs a lot of the farm', async () => {
+  const farm = await newFarm();
+  const id = await farm.stock(ago(30), 1000, 5, { code: 'T27' });
+  const child = await farm.split(id, ago(10), 400);
+  const { batches, links } = await farm.get(`/batches/${child}/lineage`);
+  assert.deepEqual(batches.map((batch) => batch.code).sort(), ['T27', 'T27-1']);
+  assert.deepEqual(
+    links.map(({ from, to, count }) => [from, to, count]),
+    [[id, child, 400]],
+  );
+  assertRefused(await farm.offer(id, 'feeding', ago(1), { feed_lot_id: id, kg: 1 }), 404, 'not_found');
+});
