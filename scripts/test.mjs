@@ -1,9 +1,10 @@
 // npm test [-- suite [filter…]] runs every suite, or one suite's files whose path has a filter in it.
 import { join } from 'node:path';
+import { ensureChromium } from './lib/chromium.mjs';
 import { findPostgres, startPostgres } from './lib/postgres.mjs';
 import { ROOT, run } from './lib/run.mjs';
 import { filesIn } from './lib/stale.mjs';
-import { buildServer, install } from './lib/steps.mjs';
+import { buildServer, install, installAndBuild } from './lib/steps.mjs';
 
 const [chosen, ...filters] = process.argv.slice(2);
 
@@ -25,6 +26,13 @@ const SUITES = {
     if (findPostgres()) return nodeTests('backend/src', { TEST_DATABASE_URL: (await startPostgres()).url });
     console.log('Skipped: PostgreSQL is not installed.');
     if (process.env.CI) process.exit(1);
+  },
+  app: () =>
+    run(process.execPath, [join(ROOT, 'node_modules/jest/bin/jest.js'), ...filters], { cwd: join(ROOT, 'frontend') }),
+  async browser() {
+    await installAndBuild();
+    ensureChromium();
+    run(process.execPath, ['node_modules/@playwright/test/cli.js', 'test', '-c', 'e2e', ...filters]);
   },
 };
 

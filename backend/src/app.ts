@@ -7,12 +7,33 @@ import { accountRoutes } from './accounts/routes';
 import { batchRoutes } from './batches/routes';
 import type { Context } from './context';
 import { farmRoutes } from './farms/routes';
+import { feedRoutes } from './feed/routes';
 import { PUBLIC, requireSessions } from './http/authentication';
 import { answerError } from './http/errors';
 import { webApp } from './http/webApp';
+import { lineageRoutes } from './lineage/routes';
+import { notificationRoutes } from './notifications/routes';
+import { plantRoutes } from './plant/routes';
+import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
+import { traceRoutes } from './trace/routes';
+import { userRoutes } from './users/routes';
+import { waterRoutes } from './water/routes';
 
-const AREAS = [accountRoutes, farmRoutes, batchRoutes, syncRoutes];
+const AREAS = [
+  accountRoutes,
+  farmRoutes,
+  userRoutes,
+  batchRoutes,
+  lineageRoutes,
+  syncRoutes,
+  feedRoutes,
+  waterRoutes,
+  notificationRoutes,
+  reportRoutes,
+  plantRoutes,
+  traceRoutes,
+];
 
 async function api(app: FastifyInstance, context: Context): Promise<void> {
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });

@@ -9,6 +9,7 @@ const STATUS_OF = {
   internal: 500,
   unavailable: 503,
 
+  already_member: 409,
   email_taken: 409,
   invite_invalid: 409,
   last_admin: 409,
@@ -40,6 +41,8 @@ export interface RefusalDetails {
   available?: number;
   available_kg?: number;
   projected_kg?: number;
+  /** The day on which a feed lot expired. */
+  expired_on?: string;
   batch_id?: string;
   /** The later event in the way, or the health record that holds the fish. */
   event_id?: string;

@@ -47,4 +47,5 @@ export function buildWeb() {
 export async function installAndBuild() {
   await install();
   await buildServer();
+  await buildWeb();
 }

@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import { farmPageSchema, pathId } from '../http/input';
 import { submitOne } from '../sync/submit';
 import { deletionRecords } from './eventRecords';
-import { showLineage } from './lineage';
 import { listBatches, readBatch, reportOnBatch, setClosed, showBatch } from './service';
 import { timelinePage } from './timeline';
 
@@ -40,7 +39,6 @@ export function batchRoutes(app: FastifyInstance, context: Context): void {
       timelinePage(db, batch, filter, tz),
     );
   });
-  app.get('/batches/:id/lineage', (request) => showLineage(context, request.user, pathId(request)));
   app.get('/batches/:id/report', (request) =>
     reportOnBatch(context, request.user, pathId(request), parse(periodSchema, request.query)),
   );

@@ -10,11 +10,15 @@ import {
 } from '@aquafarm/domain';
 import { deletionRecords, eventRecords } from '../batches/eventRecords';
 import type { Context } from '../context';
+import { stockMoveRecords } from '../feed/stockMoveRecords';
+import { readingRecords } from '../water/readingRecords';
 import { orRefusal, submitAll, type RecordKind, type Stored, type Submission } from './submit';
 
 export const RECORD_KINDS = new Map<SyncPath, RecordKind<unknown>>([
   ['/events', eventRecords],
   ['/event-deletions', deletionRecords],
+  ['/readings', readingRecords],
+  ['/stock-moves', stockMoveRecords],
 ]);
 
 function readRecord(record: unknown): Submission {

@@ -20,6 +20,13 @@ const PROBLEM_TEXT = {
   too_long: 'must have at most {limit} characters',
   too_many: 'must have at most {limit} items',
   before_start: 'must not be before the start',
+  not_zero: 'must not be 0',
+  overlaps: 'must not overlap row {limit}',
+  no_values: 'must have at least one value',
+  above_received: 'must not be more than received_kg',
+  above_gutted: 'must not be more than gutted_kg',
+  too_few: 'must have at least {limit} items',
+  wrong_password: 'is not the current password',
   same_batch: 'must be another batch',
   unlike_original: 'must be an event of the same type and batch',
 } as const;

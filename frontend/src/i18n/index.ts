@@ -1,10 +1,39 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import * as accounts from './locales/accounts';
+import * as batches from './locales/batches';
 import * as common from './locales/common';
+import * as entry from './locales/entry';
+import * as farms from './locales/farms';
+import * as feed from './locales/feed';
+import * as lineage from './locales/lineage';
+import * as notifications from './locales/notifications';
+import * as plant from './locales/plant';
 import * as refusals from './locales/refusals';
+import * as reports from './locales/reports';
+import * as sync from './locales/sync';
+import * as trace from './locales/trace';
+import * as users from './locales/users';
+import * as water from './locales/water';
 
-const AREAS = { common, refusals };
+const AREAS = {
+  common,
+  refusals,
+  accounts,
+  farms,
+  sync,
+  batches,
+  entry,
+  lineage,
+  feed,
+  water,
+  notifications,
+  users,
+  reports,
+  plant,
+  trace,
+};
 
 export const LANGUAGES = { en: 'English', fr: 'Français' } as const;
 export type Language = keyof typeof LANGUAGES;

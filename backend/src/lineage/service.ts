@@ -1,7 +1,7 @@
 import { viewBatch, type BatchView, type Link, type User } from '@aquafarm/domain';
 import type { Context } from '../context';
-import { getBatches, linksFrom } from './queries';
-import { readBatch } from './service';
+import { getBatches, linksFrom } from '../batches/queries';
+import { readBatch } from '../batches/service';
 
 /** Every batch linked to this one by transfers, and those transfers. */
 export function showLineage(

@@ -1,0 +1,1 @@
+export async function resetPassword(_email: string): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { RecordKind } from '../sync/submit';
+
+export const stockMoveRecords = {} as RecordKind<unknown>;

@@ -1,0 +1,3 @@
+import type { RecordKind } from '../sync/submit';
+
+export const readingRecords = {} as RecordKind<unknown>;

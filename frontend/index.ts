@@ -1,0 +1,5 @@
+import '@/i18n/polyfills';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);
