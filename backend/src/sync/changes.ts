@@ -5,6 +5,7 @@ import { inSnapshot } from '../db/helpers';
 import type { Db } from '../db/schema';
 import { accessToFarm } from '../farms/access';
 import { changedUnits } from '../farms/units';
+import { changedFeed } from '../feed/changes';
 import { sharedBook } from './sharedBook';
 
 const BOOKS_PER_ANSWER = 40;
@@ -61,6 +62,7 @@ export function farmChanges(context: Context, user: User, farmId: string, query:
       { since, first: since === 0 ? rev : query.first },
       context.now(),
     );
-    return { ...unchanged, rev: upTo ?? rev, people: await peopleOf(db, farmId), units, books };
+    const feed = await changedFeed(db, farmId, since);
+    return { ...unchanged, ...feed, rev: upTo ?? rev, people: await peopleOf(db, farmId), units, books };
   });
 }

@@ -1,3 +1,4 @@
+import { feedLotsAfter } from '../feed/onDevice';
 import { batchStartedBy, batchesOf, toLedgerEvent, type LedgerEvent } from '../ledger/events';
 import { eventsOf, type Change } from '../ledger/guards';
 import { OutOfReach, judge, type Verdict } from '../ledger/judge';
@@ -40,10 +41,11 @@ function isCovered(copy: FarmCopy, change: Change): boolean {
 
 function judgeOnCopy(copy: FarmCopy, record: OutboxRecord, userId: string): Trial {
   const change = changeOf(copy, record, userId);
-  if (!change) return { outcome: 'fits', after: copy };
+  if (!change) return { outcome: 'fits', after: { ...copy, feed_lots: feedLotsAfter(copy, record) } };
   if (!isCovered(copy, change)) return { outcome: 'unknown' };
   const verdict = runNow(judge(sourceOfBooks(copy.books, copy.farm.tz), change, copy.profile, record.entered_at));
-  return { outcome: 'fits', verdict, after: { ...copy, books: { ...copy.books, ...booksAfter(copy.books, verdict) } } };
+  const books = { ...copy.books, ...booksAfter(copy.books, verdict) };
+  return { outcome: 'fits', verdict, after: { ...copy, books, feed_lots: feedLotsAfter(copy, record, change) } };
 }
 
 /** Judges a record with the server's own rules. */
