@@ -3,15 +3,17 @@ import {
   farmDay,
   isStocked,
   judge,
+  judgeDraws,
   notFound,
   runAwaiting,
   unitNamedBy,
   type Change,
   type Verdict,
 } from '@aquafarm/domain';
-import { ownerOf, type Access } from '../farms/access';
+import type { Access } from '../farms/access';
 import type { FarmWrite } from '../farms/farmWrite';
 import { UnitLookup } from '../farms/units';
+import { FeedStore } from '../feed/feedStore';
 import { notify } from '../notifications/notify';
 import { movePlantResult, requireNoPlantResultLost } from '../plant/harvestChange';
 import { LedgerStore } from './ledgerStore';
@@ -21,11 +23,6 @@ async function requireUnit(write: FarmWrite, { add, remove }: Change): Promise<v
   if (!id) return;
   const unit = await write.part(UnitLookup).find(id);
   if (!unit || (unit.deleted_at && !remove)) throw notFound('unit');
-}
-
-async function requireFeedLot({ db, farmId }: FarmWrite, { add }: Change): Promise<void> {
-  if (add?.type !== 'feeding') return;
-  if ((await ownerOf(db, 'feed_lots', add.payload.feed_lot_id)) !== farmId) throw notFound('feed lot');
 }
 
 async function codeOf(write: FarmWrite, batchId: string): Promise<string> {
@@ -64,13 +61,15 @@ export async function changeLedger(
   write: FarmWrite,
   access: Access,
   change: Change,
-  { reason }: { reason?: string },
+  { reason, confirm }: { reason?: string; confirm?: boolean },
 ): Promise<Verdict> {
+  const feed = write.part(FeedStore);
   await requireUnit(write, change);
-  await requireFeedLot(write, change);
-  const verdict = await judgeAndWarn(write, access, change);
+  const verdict = await judgeAndWarn(write, access, await feed.withCost(change));
   await requireNoPlantResultLost(write, change);
+  const draws = await runAwaiting(judgeDraws(feed, verdict, confirm));
 
+  feed.keepDraws(draws, access.user.id);
   await write.part(LedgerStore).keep(verdict, {
     deleted_at: write.now,
     deleted_by: access.user.id,

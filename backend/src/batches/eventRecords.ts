@@ -14,6 +14,7 @@ import {
   type LedgerEvent,
 } from '@aquafarm/domain';
 import type { FarmWrite } from '../farms/farmWrite';
+import { DayTotals } from '../feed/dayTotals';
 import type { RecordKind } from '../sync/submit';
 import { changeLedger } from './changeLedger';
 import { LedgerStore } from './ledgerStore';
@@ -41,7 +42,11 @@ export const eventRecords: RecordKind<EventInput> = {
   parse: parseEvent,
   anchor: (input) => (input.type === 'stocking' ? ['units', input.payload.unit_id] : ['batches', input.batch_id]),
   ability: 'see_records',
-  prepare: (write, inputs) => write.part(LedgerStore).expectEvents(inputs.map((input) => input.client_id)),
+
+  async prepare(write, inputs) {
+    write.part(DayTotals).expect(inputs.filter((input) => input.type === 'feeding'));
+    await write.part(LedgerStore).expectEvents(inputs.map((input) => input.client_id));
+  },
 
   async apply(write, access, input) {
     const known = await write.part(LedgerStore).event(input.client_id);

@@ -33,6 +33,8 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   private readonly unusedIds = new Set<string>();
   private events: NewEventRow[] = [];
   private checkpoints: Tables['checkpoints'][] = [];
+  /** The ledger's rules and the feed's ask for the same book, one after the other. */
+  private lastRead?: { book: Book; from: Place; until?: Place };
 
   constructor(private readonly write: FarmWrite) {
     this.tz = write.tz;
@@ -54,8 +56,11 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   async book(batch: Batch, from: Place, until?: Place): Promise<Book> {
     const atEnd = bookAtEnd(batch, from);
     if (atEnd) return atEnd;
+    const last = this.lastRead;
+    if (last?.book.batch === batch && last.from === from && last.until === until) return last.book;
     await this.flush();
-    return loadBook(this.write.db, batch, from, until);
+    this.lastRead = { book: await loadBook(this.write.db, batch, from, until), from, until };
+    return this.lastRead.book;
   }
 
   async codeOwner(code: string): Promise<string | undefined> {

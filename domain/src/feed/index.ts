@@ -1,2 +1,6 @@
+export * from './cover';
+export * from './feeding';
+export * from './onDevice';
+export * from './projection';
 export * from './stock';
 export * from './tables';

@@ -1,8 +1,42 @@
-import type { FarmCopy } from '../device/copy';
+import { endOfFarmDay, startOfFarmDay, type Day } from '../days';
+import { sourceOfBooks, type FarmCopy } from '../device/copy';
 import type { OutboxRecord } from '../device/records';
 import type { Change } from '../ledger/guards';
+import { OutOfReach } from '../ledger/judge';
+import { runNow } from '../ledger/source';
+import { toGrams } from '../ledger/tallies';
+import { asFeeding, judgeDraws, type FeedSource } from './feeding';
+import { lotAfter, type FeedLot } from './stock';
+
+function lotIn(copy: FarmCopy, id: string): FeedLot {
+  const lot = copy.feed_lots[id];
+  if (!lot) throw new OutOfReach();
+  return lot;
+}
+
+function sourceOfCopy(copy: FarmCopy): FeedSource {
+  const { tz } = copy.farm;
+  return {
+    ledger: sourceOfBooks(copy.books, tz),
+    lot: (id) => lotIn(copy, id),
+    tables: () => Object.values(copy.feed_tables),
+    // A phone has only the recent feedings. For an older day the server may still ask.
+    gramsFed(batchId, day: Day) {
+      const [from, until] = [startOfFarmDay(day, tz), endOfFarmDay(day, tz)];
+      const lines = copy.books[batchId]?.lines.filter(({ at }) => from <= at && at <= until) ?? [];
+      return lines.reduce((grams, line) => grams + toGrams(asFeeding(line)?.payload.kg ?? 0), 0);
+    },
+  };
+}
+
+function changedLots(copy: FarmCopy, record: OutboxRecord, change?: Change): FeedLot[] {
+  if (record.path === '/stock-moves') return [lotAfter(lotIn(copy, record.body.feed_lot_id), record.body.kg)];
+  if (!change) return [];
+  const confirmed = record.path === '/events' && record.body.confirm;
+  return runNow(judgeDraws(sourceOfCopy(copy), change, confirmed)).map((draw) => draw.lot);
+}
 
 /** The farm's lots after a queued record. It throws the refusal that the server would give. */
-export function feedLotsAfter(copy: FarmCopy, _record: OutboxRecord, _change?: Change): FarmCopy['feed_lots'] {
-  return copy.feed_lots;
+export function feedLotsAfter(copy: FarmCopy, record: OutboxRecord, change?: Change): FarmCopy['feed_lots'] {
+  return changedLots(copy, record, change).reduce((lots, lot) => ({ ...lots, [lot.id]: lot }), copy.feed_lots);
 }
