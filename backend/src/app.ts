@@ -1,4 +1,4 @@
-import { notFound } from '@aquafarm/domain';
+import { MINUTE_MS, notFound } from '@aquafarm/domain';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
@@ -9,7 +9,9 @@ import type { Context } from './context';
 import { farmRoutes } from './farms/routes';
 import { feedRoutes } from './feed/routes';
 import { PUBLIC, requireSessions } from './http/authentication';
+import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';
+import { loggerOptions } from './http/logging';
 import { webApp } from './http/webApp';
 import { lineageRoutes } from './lineage/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -53,12 +55,12 @@ export function buildApp(context: Context, webRoot?: string): FastifyInstance {
     bodyLimit: 2 * 1024 * 1024,
     trustProxy: context.settings.trustProxy ?? false,
     frameworkErrors: answerError,
-    logger: {
-      level: context.settings.logLevel,
-      // The route's pattern and not its address, which can hold a trace token.
-      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
-    },
+    // A phone on a weak signal may take long to send, but not for ever.
+    requestTimeout: 2 * MINUTE_MS,
+    return503OnClosing: false,
+    logger: loggerOptions(context.settings.logLevel),
   });
+  drainOnClose(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   // Any origin may call: a request proves itself with a token, never with a cookie.

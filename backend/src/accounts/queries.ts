@@ -27,6 +27,18 @@ export async function addMember(db: Db, farm_id: string, user_id: string, profil
     .execute();
 }
 
+export async function isActiveMember(db: Db, farmId: string, email: string): Promise<boolean> {
+  const membership = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.user_id')
+    .select('memberships.id')
+    .where('farm_id', '=', farmId)
+    .where('email', '=', email)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  return membership !== undefined;
+}
+
 /** Everyone who is or was a member, so that past entries keep their author. */
 export function peopleOf(db: Db, farmId: string): Promise<User[]> {
   return db

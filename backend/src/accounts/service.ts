@@ -13,7 +13,7 @@ import {
 import type { Context } from '../context';
 import { accessToFarm } from '../farms/access';
 import { lockFarm } from '../farms/farmWrite';
-import { addMember, findUser, insertUser } from './queries';
+import { addMember, findUser, insertUser, isActiveMember } from './queries';
 import { hashInviteCode, hashPassword, passwordMatches, randomInviteCode } from './secrets';
 import { startSession } from './sessions';
 
@@ -39,19 +39,27 @@ export async function signIn(context: Context, credentials: Credentials): Promis
   return startSession(context, await checkPassword(context, credentials));
 }
 
+/** An address has one invite to a farm at most, so no spare code can bring back a member who was deactivated. */
 export async function invite(
-  { db, now }: Context,
+  context: Context,
   user: User,
   input: InviteInput,
 ): Promise<InviteInput & { id: string; code: string; expires_at: Instant }> {
-  await accessToFarm(db, user, input.farm_id, 'administer');
-  const code = randomInviteCode();
-  const row = { ...input, id: randomUUID(), expires_at: shiftInstant(now(), INVITE_MS) };
-  await db
-    .insertInto('invites')
-    .values({ ...row, code_hash: hashInviteCode(code) })
-    .execute();
-  return { ...row, code };
+  const { farm_id, email } = input;
+  await accessToFarm(context.db, user, farm_id, 'administer');
+  return lockFarm(context, farm_id, async ({ db, now }) => {
+    if (await isActiveMember(db, farm_id, email)) {
+      throw new Refusal('already_member', 'That address is a member of the farm already.');
+    }
+    const code = randomInviteCode();
+    const row = { ...input, id: randomUUID(), expires_at: shiftInstant(now, INVITE_MS) };
+    await db.deleteFrom('invites').where('farm_id', '=', farm_id).where('email', '=', email).execute();
+    await db
+      .insertInto('invites')
+      .values({ ...row, code_hash: hashInviteCode(code) })
+      .execute();
+    return { ...row, code };
+  });
 }
 
 export async function acceptInvite(context: Context, input: InviteAcceptance): Promise<Session> {

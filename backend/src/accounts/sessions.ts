@@ -1,4 +1,4 @@
-import { DAY_MS, Refusal, type Session, type User } from '@aquafarm/domain';
+import { DAY_MS, Refusal, shiftInstant, type Session, type User } from '@aquafarm/domain';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { hashSecret, randomToken } from './secrets';
@@ -21,6 +21,8 @@ export async function describeSession(db: Db, user: User, token: string): Promis
 
 export async function startSession({ db, now }: Context, user: User): Promise<Session> {
   const token = randomToken();
+  const lapsed = shiftInstant(now(), -SESSION_MS);
+  await db.deleteFrom('sessions').where('user_id', '=', user.id).where('renewed_at', '<', lapsed).execute();
   await db
     .insertInto('sessions')
     .values({ token_hash: hashSecret(token), user_id: user.id, renewed_at: now() })
@@ -43,7 +45,9 @@ export async function userOfToken({ db, now }: Context, token: string): Promise<
   const idleMs = session ? Date.parse(now()) - Date.parse(session.renewed_at) : Infinity;
   if (!session || idleMs > SESSION_MS) throw new Refusal('unauthorized', 'Sign in first.');
   if (idleMs > RENEW_EVERY_MS) {
-    await db.updateTable('sessions').set({ renewed_at: now() }).where('token_hash', '=', tokenHash).execute();
+    const renewal = db.updateTable('sessions').set({ renewed_at: now() }).where('token_hash', '=', tokenHash);
+    // A full disk must not stop people from reading. The next call tries again.
+    await renewal.execute().catch(() => undefined);
   }
   return { id: session.id, email: session.email };
 }

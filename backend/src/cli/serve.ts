@@ -8,6 +8,8 @@ import { openContext } from './openContext';
 const WEB_ROOT = fileURLToPath(new URL('../web', import.meta.url));
 
 export async function serve(): Promise<void> {
+  // The log may be a file on the disk that is full. Unheard, its error would end the process.
+  process.stdout.on('error', () => undefined);
   const context = await openContext();
   const { host, port } = context.settings;
   const app = buildApp(context, WEB_ROOT);

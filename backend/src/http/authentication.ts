@@ -21,7 +21,8 @@ export function bearerToken(request: FastifyRequest): string {
 
 export function requireSessions(app: FastifyInstance, context: Context): void {
   app.decorateRequest('user');
-  app.addHook('onRequest', async (request) => {
+  // After the rate limits, so that they count calls with a wrong token too, and before the body is read.
+  app.addHook('preParsing', async (request) => {
     if (!request.routeOptions.config.isPublic) request.user = await userOfToken(context, bearerToken(request));
   });
 }
