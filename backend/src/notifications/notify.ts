@@ -1,29 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { AUDIENCE, type NotificationFacts, type NotificationKind } from '@aquafarm/domain';
+import { AUDIENCE, titleOf } from '@aquafarm/domain';
 import type { FarmWrite } from '../farms/farmWrite';
-
-export interface Notice<Kind extends NotificationKind> {
-  kind: Kind;
-  ref_id: string;
-  facts: NotificationFacts[Kind];
-  /** Nobody is told twice of one occasion. */
-  occasion: string;
-}
+import { InboxPush, type Notice, type PushService } from './pushService';
 
 /** Tells the farm's active members whose profile the kind concerns, in the transaction that gave the cause. */
-export async function notify<Kind extends NotificationKind>(write: FarmWrite, notice: Notice<Kind>): Promise<void> {
-  const { db, farmId, now } = write;
-  const members = await db
+export async function notify(write: FarmWrite, notice: Notice): Promise<void> {
+  const members = await write.db
     .selectFrom('memberships')
     .select('user_id')
-    .where('farm_id', '=', farmId)
+    .where('farm_id', '=', write.farmId)
     .where('active', '=', 1)
     .where('profile', 'in', AUDIENCE[notice.kind])
     .execute();
-  const shared = { ...notice, farm_id: farmId, facts: JSON.stringify(notice.facts), read: 0 as const, at: now };
-  await db
-    .insertInto('notifications')
-    .values(members.map(({ user_id }) => ({ ...shared, id: randomUUID(), user_id })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const push: PushService = write.part(InboxPush);
+  for (const { user_id } of members) await push.send(user_id, titleOf(notice), notice);
 }
