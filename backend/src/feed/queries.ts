@@ -1,12 +1,4 @@
-import {
-  endOfFarmDay,
-  startOfFarmDay,
-  stockCover,
-  type Batch,
-  type Cover,
-  type Day,
-  type FeedTable,
-} from '@aquafarm/domain';
+import { spanOfDay, stockCover, type Batch, type Cover, type Day, type FeedTable } from '@aquafarm/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { batchOfRow } from '../batches/rows';
 import type { Db, Tables } from '../db/schema';
@@ -37,7 +29,7 @@ export async function farmCover(db: Db, farmId: string, today: Day): Promise<Cov
 
 /** The batches that have fish now, had begun by the end of that farm day, and have no feeding on it. */
 export async function unfedBatches(db: Db, farmId: string, day: Day, tz: string): Promise<Batch[]> {
-  const [from, until] = [startOfFarmDay(day, tz), endOfFarmDay(day, tz)];
+  const [from, until] = spanOfDay(day, tz);
   const rows = await stockedBatches(db, farmId)
     .where('started_at', '<=', until)
     .where(({ not, exists, selectFrom }) =>

@@ -1,4 +1,5 @@
 export * from './cover';
+export * from './feedDay';
 export * from './feeding';
 export * from './onDevice';
 export * from './projection';

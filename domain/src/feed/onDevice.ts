@@ -1,11 +1,10 @@
-import { endOfFarmDay, startOfFarmDay, type Day } from '../days';
 import { sourceOfBooks, type FarmCopy } from '../device/copy';
 import type { OutboxRecord } from '../device/records';
 import type { Change } from '../ledger/guards';
 import { OutOfReach } from '../ledger/judge';
 import { runNow } from '../ledger/source';
-import { toGrams } from '../ledger/tallies';
-import { asFeeding, judgeDraws, type FeedSource } from './feeding';
+import { feedingsIn, gramsOf, spanOfDay } from './feedDay';
+import { judgeDraws, type FeedSource } from './feeding';
 import { lotAfter, type FeedLot } from './stock';
 
 function lotIn(copy: FarmCopy, id: string): FeedLot {
@@ -21,11 +20,7 @@ function sourceOfCopy(copy: FarmCopy): FeedSource {
     lot: (id) => lotIn(copy, id),
     tables: () => Object.values(copy.feed_tables),
     // A phone has only the recent feedings. For an older day the server may still ask.
-    gramsFed(batchId, day: Day) {
-      const [from, until] = [startOfFarmDay(day, tz), endOfFarmDay(day, tz)];
-      const lines = copy.books[batchId]?.lines.filter(({ at }) => from <= at && at <= until) ?? [];
-      return lines.reduce((grams, line) => grams + toGrams(asFeeding(line)?.payload.kg ?? 0), 0);
-    },
+    gramsFed: (batchId, day) => gramsOf(feedingsIn(copy.books[batchId] ?? { lines: [] }, spanOfDay(day, tz))),
   };
 }
 
