@@ -1,12 +1,5 @@
+import type { PlantResult } from '@aquafarm/domain';
+
 export interface PlantTables {
-  plant_results: {
-    id: string;
-    farm_id: string;
-    harvest_event_id: string;
-    received_kg: number;
-    gutted_kg: number;
-    fillet_kg: number;
-    rejects_kg: number;
-    grade: string;
-  };
+  plant_results: Omit<PlantResult, 'yield_pct'> & { farm_id: string };
 }

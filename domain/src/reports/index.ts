@@ -1,1 +1,2 @@
-export {};
+export * from './compare';
+export * from './farmReport';
