@@ -4,21 +4,25 @@ import { REQUIRED, id, measure, name, record } from '../input/fields';
 import { problem } from '../input/problems';
 
 const MAX_KG = 1e8;
+const MIN_RECEIVED_KG = 0.001;
+
+/** A limit that is missing or itself invalid is no limit, so that the error names the field at fault. */
+function isWithin(kg: number | undefined, limit: unknown, leastLimit: number): boolean {
+  return kg === undefined || typeof limit !== 'number' || !(limit >= leastLimit) || kg <= limit;
+}
 
 function withinReceived(): NumberSchema {
-  return measure(0, MAX_KG).test(
-    'received',
-    problem('above_received'),
-    (kg = 0, { parent }) => !(kg > parent.received_kg),
+  return measure(0, MAX_KG).test('received', problem('above_received'), (kg, { parent }) =>
+    isWithin(kg, parent.received_kg, MIN_RECEIVED_KG),
   );
 }
 
 export const plantWeightsSchema = record({
-  received_kg: measure(0.001, MAX_KG).required(REQUIRED),
+  received_kg: measure(MIN_RECEIVED_KG, MAX_KG).required(REQUIRED),
   gutted_kg: withinReceived(),
   fillet_kg: withinReceived()
     .required(REQUIRED)
-    .test('gutted', problem('above_gutted'), (kg, { parent }) => !(kg > parent.gutted_kg)),
+    .test('gutted', problem('above_gutted'), (kg, { parent }) => isWithin(kg, parent.gutted_kg, 0)),
   rejects_kg: withinReceived(),
   grade: name(),
 });
