@@ -11,7 +11,8 @@ import {
 import { hashSecret } from '../accounts/secrets';
 import type { Context } from '../context';
 import { inChunks } from '../db/helpers';
-import { lockFarm, type FarmWrite } from '../farms/farmWrite';
+import type { FarmWrite } from '../farms/farmWrite';
+import { lockFarmQuietly } from '../farms/quietWrite';
 import { ReadingStore } from './readingStore';
 import type { SensorRow } from './tables';
 
@@ -21,9 +22,6 @@ export interface PostOutcome {
   stored: number;
   discards: Discard[];
 }
-
-/** Phones copy nothing that a sensor changes, so its posts take the farm's lock and leave the revision alone. */
-const NO_REVISIONS = 0;
 
 const keyRefusal = (): Refusal =>
   new Refusal('unauthorized', 'The X-Sensor-Key header is missing, unknown or revoked.');
@@ -92,5 +90,5 @@ async function storePost(write: FarmWrite, sensor: PostingSensor, posted: Posted
 }
 
 export function acceptPost(context: Context, sensor: PostingSensor, posted: PostedReading[]): Promise<PostOutcome> {
-  return lockFarm(context, sensor.farm_id, (write) => storePost(write, sensor, posted), NO_REVISIONS);
+  return lockFarmQuietly(context, sensor.farm_id, (write) => storePost(write, sensor, posted));
 }
