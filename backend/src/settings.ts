@@ -6,7 +6,7 @@ export interface Settings {
   port: number;
   dataDir: string;
   databaseUrl?: string;
-  /** What QR codes point to. Without it, the address that the server listens on. */
+  /** What QR codes point to. Without it, the address at which the code's maker reached the server. */
   publicUrl?: string;
   /** The addresses of proxies whose X-Forwarded-For is believed. */
   trustProxy?: string[];

@@ -62,7 +62,10 @@ export async function invite(
   });
 }
 
-export async function acceptInvite(context: Context, input: InviteAcceptance): Promise<Session> {
+export async function acceptInvite(
+  context: Context,
+  input: InviteAcceptance,
+): Promise<Session & { joined_farm_id: string }> {
   const { db, now } = context;
   const unusable = new Refusal('invite_invalid', 'That code is wrong, used, expired or meant for another address.');
   const found = await db
@@ -80,5 +83,5 @@ export async function acceptInvite(context: Context, input: InviteAcceptance): P
     if (!used) throw unusable;
     await addMember(write.db, found.farm_id, user.id, found.profile);
   });
-  return startSession(context, user);
+  return { ...(await startSession(context, user)), joined_farm_id: found.farm_id };
 }

@@ -31,6 +31,19 @@ export class FarmWrite {
   }
 }
 
+const lastInLine = new WeakMap<Db, Map<string, Promise<unknown>>>();
+
+/** A farm's writes wait here and not in the database, where they would take up the connections that others need. */
+function inTurn<Result>(db: Db, farmId: string, write: () => Promise<Result>): Promise<Result> {
+  const lines = lastInLine.get(db) ?? new Map<string, Promise<unknown>>();
+  const result = (lines.get(farmId) ?? Promise.resolve()).then(write);
+  const done: Promise<unknown> = result
+    .catch(() => undefined)
+    .then(() => lines.get(farmId) === done && lines.delete(farmId));
+  lastInLine.set(db, lines.set(farmId, done));
+  return result;
+}
+
 /**
  * Runs `work` in a transaction that first raises the farm's revision. That update is the lock: a farm's writes commit
  * in the order of their revisions, so a pull "behind revision N" misses nothing, and farms never wait for each other.
@@ -42,7 +55,7 @@ export function lockFarm<Result>(
   work: (write: FarmWrite) => Promise<Result>,
   revisions: number = 1,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
+  const locked = async (transaction: Db): Promise<Result> => {
     const { rev, tz } = await transaction
       .updateTable('farms')
       .set((row) => ({ rev: row('rev', '+', revisions) }))
@@ -53,5 +66,6 @@ export function lockFarm<Result>(
     const result = await work(write);
     await write.flush();
     return result;
-  });
+  };
+  return inTurn(db, farmId, () => db.transaction().execute(locked));
 }

@@ -35,6 +35,8 @@ export interface Farm {
   region: string | null;
   tz: string;
   created_at: Instant;
+  /** When the server was last restored from a backup. A phone's copy from before then is void. */
+  restored_at?: Instant | null;
 }
 
 export interface Unit {

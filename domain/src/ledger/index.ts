@@ -5,7 +5,7 @@ export * from './events';
 export * from './guards';
 export * from './judge';
 export * from './place';
-export { CHECKPOINT_EVERY, type Rewrite } from './replay';
+export { CHECKPOINT_EVERY, batchAtEnd, openCursor, replay, type Rewrite } from './replay';
 export * from './schemas';
 export * from './source';
 export * from './tallies';

@@ -18,6 +18,7 @@ test('a code works once, for its address alone, however it is typed', async () =
   assertRefused(await accept('AAAA-BBBB-CCCC', email), 409, 'invite_invalid');
   const { body } = await accept(code.toLowerCase().replaceAll('-', ' '), email);
   assert.deepEqual(body.memberships, [{ farm_id: farm.id, farm_name: 'Lake Side', profile: 'technician' }]);
+  assert.equal(body.joined_farm_id, farm.id);
   assertRefused(await accept(code, email), 409, 'invite_invalid');
 });
 

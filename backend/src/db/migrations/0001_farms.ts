@@ -22,6 +22,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('region', 'text')
     .addColumn('tz', 'text', required)
     .addColumn('created_at', 'text', required)
+    .addColumn('restored_at', 'text')
     .addColumn('rev', 'bigint', required)
     .execute();
 
@@ -39,6 +40,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('code_hash', 'text', (column) => column.notNull().unique())
     .addColumn('expires_at', 'text', required)
     .execute();
+  await index(db, 'invites', 'of_farm', ['farm_id', 'email']).execute();
 
   await farmTable(db, 'units')
     .addColumn('name', 'text', required)
