@@ -10,6 +10,7 @@ export * from './input/parse';
 export * from './input/problems';
 export * from './input/text';
 export * from './input/typedNumber';
+export * from './input/typedTime';
 export * from './ledger';
 export * from './lineage';
 export * from './notifications';

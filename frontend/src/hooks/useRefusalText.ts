@@ -30,11 +30,16 @@ export function useRefusalText(): (failure: Failure) => string {
         ? t('refusals.code.harvest_hold', { record, day: format.day(allowed_on) })
         : t('refusals.holdWithNoEnd', { record });
     }
+    if (code === 'needs_confirmation' && (failure.expired_on || projected_kg !== undefined)) {
+      const expired = failure.expired_on && t('refusals.lotExpired', { day: format.day(failure.expired_on) });
+      const over = projected_kg !== undefined && t('refusals.overProjection', { kg: format.kg(projected_kg) });
+      return [expired, over].filter(Boolean).join(' ');
+    }
     return t(`refusals.code.${code}`, {
       what,
       when: event_at && format.moment(event_at),
       available: format.number(available),
-      kg: format.kg(available_kg ?? projected_kg),
+      kg: format.kg(available_kg),
       defaultValue: failure.message,
     });
   };

@@ -14,6 +14,8 @@ export interface Format {
   number(value: Figure, decimals?: number): string;
   /** With exactly `decimals` decimals. */
   fixed(value: Figure, decimals: number): string;
+  /** For an input: no thousands mark, and empty when there is no figure. */
+  typed(value: Figure): string;
   kg(value: Figure): string;
   grams(value: Figure): string;
   percent(value: Figure, decimals?: number): string;
@@ -45,6 +47,10 @@ export function createFormat(language: string, tz: string): Format {
   return {
     number: (value, decimals = 0) => digits(value, 0, decimals),
     fixed: (value, decimals) => digits(value, decimals, decimals),
+    typed: (value) =>
+      Number.isFinite(value)
+        ? new Intl.NumberFormat(language, { useGrouping: false, maximumFractionDigits: 6 }).format(value as number)
+        : '',
     kg: (value) => weight(value, 'kg'),
     grams: (value) => weight(value, 'g'),
     percent: (value, decimals = 1) => digits(value, 0, decimals, '%'),

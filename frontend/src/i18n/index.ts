@@ -12,6 +12,7 @@ import * as notifications from './locales/notifications';
 import * as plant from './locales/plant';
 import * as refusals from './locales/refusals';
 import * as reports from './locales/reports';
+import * as screens from './locales/screens';
 import * as sync from './locales/sync';
 import * as trace from './locales/trace';
 import * as users from './locales/users';
@@ -20,6 +21,7 @@ import * as water from './locales/water';
 const AREAS = {
   common,
   refusals,
+  screens,
   accounts,
   farms,
   sync,

@@ -1,4 +1,4 @@
-import { can, type Ability, type FarmCopy } from '@aquafarm/domain';
+import { can, type Ability, type FarmCopy, type Profile } from '@aquafarm/domain';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { AppDispatch, AppState, AppStore } from '.';
 
@@ -9,6 +9,10 @@ export const useAppStore = useStore.withTypes<AppStore>();
 /** The farm on show, pending records included. For screens inside a farm, which mount only once it is loaded. */
 export function useFarm(): FarmCopy {
   return useAppSelector((state) => state.device.farm) as FarmCopy;
+}
+
+export function useProfile(): Profile {
+  return useAppSelector((state) => state.device.farm?.profile) as Profile;
 }
 
 export function useCan(ability: Ability): boolean {

@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  welcome: 'Every batch, from fry to harvest',
+  tagline: 'Keep your farm’s records at the pond, with or without signal.',
+  wayIn: 'How to get in',
+  way: { signIn: 'I have an account', signUp: 'Sign up', invite: 'I have an invite' },
+  submit: { signIn: 'Sign in', signUp: 'Create account', invite: 'Join the farm' },
+  email: 'E-mail address',
+  password: 'Password',
+  passwordHint: {
+    signUp: 'At least {{count}} characters.',
+    invite: 'Your account’s password or, if you are new, one of at least {{count}} characters.',
+  },
+  code: 'Invite code',
+  server: 'Server address',
+  serverHint: 'Where your farm’s AquaFarm runs, such as 192.168.1.20:4600.',
+  checkServer: 'Check the server address',
+  language: 'Language',
+  switchFarm: 'Switch farm',
+  signOut: 'Sign out',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  welcome: 'Chaque lot, de l’alevin à la récolte',
+  tagline: 'Tenez les registres de la ferme au bord de l’étang, avec ou sans réseau.',
+  wayIn: 'Mode d’accès',
+  way: { signIn: 'J’ai un compte', signUp: 'M’inscrire', invite: 'J’ai une invitation' },
+  submit: { signIn: 'Se connecter', signUp: 'Créer le compte', invite: 'Rejoindre la ferme' },
+  email: 'Adresse e-mail',
+  password: 'Mot de passe',
+  passwordHint: {
+    signUp: 'Au moins {{count}} caractères.',
+    invite: 'Celui de votre compte ou, si vous n’en avez pas, un nouveau d’au moins {{count}} caractères.',
+  },
+  code: 'Code d’invitation',
+  server: 'Adresse du serveur',
+  serverHint: 'Là où tourne l’AquaFarm de votre ferme, par exemple 192.168.1.20:4600.',
+  checkServer: 'Vérifier l’adresse du serveur',
+  language: 'Langue',
+  switchFarm: 'Changer de ferme',
+  signOut: 'Se déconnecter',
+};

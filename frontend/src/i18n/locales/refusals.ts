@@ -69,6 +69,8 @@ export const en = {
     same_unit: 'The batch was already in that unit. Choose another.',
     species_mismatch: 'Different species cannot become one batch. Keep them apart instead.',
   } satisfies Record<Exclude<Failure['code'], 'invalid'>, string>,
+  lotExpired: 'This lot expired on {{day}}.',
+  overProjection: 'With this feeding, the day’s total is more than 50 % over the projected {{kg}}.',
   holdWithNoEnd: '{{record}} holds these fish and has no end yet. Give it its end first.',
 };
 
@@ -140,5 +142,7 @@ export const fr: typeof en = {
     same_unit: 'Le lot était déjà dans cette unité. Choisissez-en une autre.',
     species_mismatch: 'Des espèces différentes ne peuvent pas former un seul lot. Gardez-les séparées.',
   },
+  lotExpired: 'Ce lot d’aliment est périmé depuis le {{day}}.',
+  overProjection: 'Avec ce nourrissage, le total du jour dépasse de plus de 50 % les {{kg}} prévus.',
   holdWithNoEnd: '{{record}} bloque ces poissons et n’a pas de fin. Indiquez d’abord sa fin.',
 };

@@ -1,4 +1,4 @@
-import type { Session } from '@aquafarm/domain';
+import type { Farm, Session } from '@aquafarm/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { deviceLanguage, type Language } from '@/i18n';
 import { DEFAULT_SERVER } from '@/services/defaultServer';
@@ -9,6 +9,8 @@ export interface SessionState {
   account: Session | null;
   /** The farm on show. */
   farmId: string | null;
+  /** That farm was just created, and opens at its units. */
+  isNewFarm?: boolean;
 }
 
 const initialState = (): SessionState => ({
@@ -28,6 +30,14 @@ export const sessionSlice = createSlice({
       state.server = payload.server ?? state.server;
       state.farmId = farms.find((id) => id === (payload.farmId ?? state.farmId)) ?? farms[0] ?? null;
     },
+    farmCreated(state, { payload }: PayloadAction<Farm>) {
+      state.account?.memberships.push({ farm_id: payload.id, farm_name: payload.name, profile: 'admin' });
+      state.farmId = payload.id;
+      state.isNewFarm = true;
+    },
+    farmOpened(state) {
+      delete state.isNewFarm;
+    },
     signedOut(state) {
       state.account = null;
     },
@@ -40,4 +50,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, farmChosen, languageChosen } = sessionSlice.actions;
+export const { signedIn, signedOut, farmCreated, farmOpened, farmChosen, languageChosen } = sessionSlice.actions;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+export interface Action {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  tone?: Tone;
+  onPress(): void;
+}
+
+/** A row of a flush Card or of a Sheet. */
+export function ActionRow({ icon, label, detail, tone, onPress, first }: Action & { first?: boolean }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={detail ? `${label}, ${detail}` : label}
+      onPress={() => onPress()}
+      className={`min-h-[72px] flex-row items-center gap-3 px-4 py-2 active:bg-tint ${first ? '' : 'border-t border-divider'}`}
+    >
+      <IconTile name={icon} tone={tone} round />
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-forward" color="muted" />
+    </Pressable>
+  );
+}
+
+export function ActionRows({ actions }: { actions: Action[] }): ReactElement {
+  return (
+    <>
+      {actions.map((action, n) => (
+        <ActionRow key={`${n} ${action.label}`} first={n === 0} {...action} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,146 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { LineChart as GiftedLineChart, type DataSet } from 'react-native-gifted-charts';
+import { colors, fonts, seriesColors } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { roundScale } from './scale';
+
+const Y_LABEL_WIDTH = 44;
+const EDGE = 10;
+const MOST_DOTS = 40;
+
+export interface Series {
+  label: string;
+  /** In the order of `x`. */
+  points: { x: number; y: number }[];
+  color?: string;
+  dashed?: boolean;
+}
+
+interface LineChartProps {
+  /** What the chart shows, for a screen reader. */
+  summary: string;
+  series: Series[];
+  formatX(x: number): string;
+  /** Upright lines, each under an icon. */
+  marks?: { x: number; icon: IconName }[];
+  /** Values that each axis must take in, beside those of the points. */
+  coverX?: number[];
+  coverY?: number[];
+  height?: number;
+  /** By default, when there are several series. */
+  legend?: boolean;
+}
+
+const colorOf = (series: Series, n: number): string =>
+  series.color ?? (seriesColors[n % seriesColors.length] as string);
+
+/** The library has no x axis: each point gives the gap to the next, behind an unseen point at the left edge. */
+function toDataSet(series: Series, n: number, toLeft: (x: number) => number, floor: number): DataSet {
+  const { points, dashed } = series;
+  const lefts = [0, ...points.map(({ x }) => toLeft(x))];
+  const data = lefts.map((left, i) => ({
+    value: (points[Math.max(0, i - 1)]?.y ?? floor) - floor,
+    spacing: (lefts[i + 1] ?? left) - left,
+    hideDataPoint: i === 0 || points.length > MOST_DOTS,
+  }));
+  const color = colorOf(series, n);
+  return {
+    data,
+    color,
+    dataPointsColor: color,
+    dataPointsRadius: 3,
+    thickness: 2,
+    startIndex: 1,
+    strokeDashArray: dashed ? [5, 4] : undefined,
+  };
+}
+
+export function LineChart(props: LineChartProps): ReactElement {
+  const {
+    summary,
+    series,
+    formatX,
+    marks = [],
+    coverX = [],
+    coverY = [],
+    height = 180,
+    legend = series.length > 1,
+  } = props;
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const points = series.flatMap((line) => line.points);
+  const xs = [...points.map(({ x }) => x), ...marks.map(({ x }) => x), ...coverX];
+  const [firstX, lastX] = [Math.min(...xs), Math.max(...xs)];
+  const y = roundScale([...points.map((point) => point.y), ...coverY], 4);
+  const plotWidth = width - Y_LABEL_WIDTH;
+  const toLeft = (x: number): number =>
+    EDGE + (plotWidth - 2 * EDGE) * (lastX > firstX ? (x - firstX) / (lastX - firstX) : 0.5);
+  const xLabels = [...new Set([firstX, (firstX + lastX) / 2, lastX].map(formatX))];
+
+  return (
+    <View className="gap-2">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        className={marks.length ? 'pt-5' : ''}
+      >
+        <View aria-hidden pointerEvents="none" className="overflow-hidden" style={{ height: height + 22 }}>
+          {width > 0 && points.length > 0 && (
+            <GiftedLineChart
+              dataSet={series.map((line, n) => toDataSet(line, n, toLeft, y.min)).filter(({ data }) => data.length > 1)}
+              width={plotWidth}
+              height={height}
+              initialSpacing={0}
+              endSpacing={0}
+              disableScroll
+              maxValue={y.max - y.min}
+              noOfSections={y.ticks.length - 1}
+              yAxisLabelTexts={y.ticks.map((tick) => format.number(tick, 4))}
+              yAxisLabelWidth={Y_LABEL_WIDTH}
+              yAxisTextStyle={{ color: colors.muted, fontFamily: fonts.regular, fontSize: 12 }}
+              yAxisThickness={0}
+              xAxisColor={colors.line}
+              rulesColor={colors.divider}
+              rulesType="solid"
+            />
+          )}
+        </View>
+        {width > 0 &&
+          marks.map(({ x, icon }, n) => (
+            <View key={n} className="absolute top-1 w-4 items-center" style={{ left: Y_LABEL_WIDTH + toLeft(x) - 8 }}>
+              <Icon name={icon} size={16} color="muted" />
+              <View className="w-px bg-muted/30" style={{ height: height + 10 }} />
+            </View>
+          ))}
+        <View
+          className={`flex-row ${xLabels.length > 1 ? 'justify-between' : 'justify-center'}`}
+          style={{ marginLeft: Y_LABEL_WIDTH }}
+        >
+          {points.length > 0 &&
+            xLabels.map((label) => (
+              <Text key={label} variant="caption" tone="muted">
+                {label}
+              </Text>
+            ))}
+        </View>
+      </View>
+      {legend && (
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+          {series.map((line, n) => (
+            <View key={n} className="max-w-full flex-row items-center gap-1.5">
+              <View className="h-1 w-4 rounded-full" style={{ backgroundColor: colorOf(line, n) }} />
+              <Text variant="caption" className="shrink">
+                {line.label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

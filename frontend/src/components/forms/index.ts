@@ -1,0 +1,12 @@
+export { CardField, CheckField, PillField, SelectField, TickCard } from './choices';
+export { DayField, MomentField } from './dates';
+export { DayPicker } from './DayPicker';
+export { Field, Pair, useField, type FieldProps } from './Field';
+export { FormScreen } from './FormScreen';
+export { Input } from './Input';
+export { NumberField } from './NumberField';
+export { ResultCard } from './ResultCard';
+export { Select } from './Select';
+export { EmailField, PasswordField, TextField } from './TextField';
+export { useSchemaForm, useValidValues, type Draft, type SchemaForm } from './useSchemaForm';
+export { useSubmit } from './useSubmit';

@@ -1,0 +1,13 @@
+export { ActionRow, ActionRows, type Action } from './ActionRow';
+export { Button, HeaderButton, IconButton } from './Button';
+export { Card, Fact, Figures, ListCard, type Figure } from './Card';
+export { LineChart, type Series } from './chart/LineChart';
+export { useConfirm, type Question } from './Confirm';
+export { Icon, IconTile, type IconName } from './Icon';
+export { Badge, Notice, type WayOut } from './Notice';
+export { Pills, type Option } from './Pills';
+export { ListScreen, Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { Empty, LoadError, Loading, QueryView } from './States';
+export { Heading, Text } from './Text';
+export type { Tone } from './tones';

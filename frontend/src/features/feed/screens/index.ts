@@ -1,0 +1,3 @@
+import type { ScreenSet } from '@/navigation/routes';
+
+export const screens: ScreenSet = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TraceabilityTab(_props: { batchId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { can } from '@aquafarm/domain';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { farmOpened } from '@/features/accounts/store/sessionSlice';
+import { NotificationWatcher } from '@/features/notifications/components/NotificationWatcher';
+import { useAppDispatch, useAppSelector, useProfile } from '@/store/hooks';
+import { STACK_LOOK } from './headers';
+import { HomeTabs } from './HomeTabs';
+import { FARM_LINKS } from './linking';
+import { ABILITY_FOR, type ScreenName, type StackParams } from './routes';
+import { SCREENS } from './screens';
+
+const Stack = createStackNavigator<StackParams>();
+
+const START_OF_NEW_FARM = { routes: [{ name: 'Tabs' }, { name: 'Units' }] };
+
+export function FarmNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const profile = useProfile();
+  const isNewFarm = useAppSelector((state) => state.session.isNewFarm);
+  const names = (Object.keys(ABILITY_FOR) as ScreenName[]).filter(
+    (name) => SCREENS[name] && can(profile, ABILITY_FOR[name]),
+  );
+  return (
+    <NavigationContainer
+      linking={FARM_LINKS}
+      initialState={isNewFarm ? START_OF_NEW_FARM : undefined}
+      onReady={() => dispatch(farmOpened())}
+    >
+      <Stack.Navigator screenOptions={STACK_LOOK}>
+        <Stack.Screen name="Tabs" component={HomeTabs} options={{ headerShown: false }} />
+        {names.map((name) => (
+          <Stack.Screen key={name} name={name} component={SCREENS[name]} options={{ title: t(`screens.${name}`) }} />
+        ))}
+      </Stack.Navigator>
+      <NotificationWatcher />
+    </NavigationContainer>
+  );
+}

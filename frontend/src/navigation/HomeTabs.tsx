@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components';
+import { colors, fonts } from '@/constants/theme';
+import { useProfile } from '@/store/hooks';
+import { HomeHeader } from './headers';
+import type { TabName, TabParams } from './routes';
+import { SCREENS } from './screens';
+import { TABS } from './tabs';
+
+const BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function HomeTabs(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { bottom } = useSafeAreaInsets();
+  const names = (Object.keys(TABS) as TabName[]).filter((name) => SCREENS[name] && TABS[name].isFor(profile));
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        header: (props) => <HomeHeader {...props} />,
+        sceneStyle: { backgroundColor: colors.page },
+        tabBarActiveTintColor: colors.deep,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 16 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2, borderTopColor: colors.line },
+      }}
+    >
+      {names.map((name) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name]}
+          options={{
+            title: t(`screens.${name}`),
+            tabBarAccessibilityLabel: t(`screens.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? TABS[name].icon : `${TABS[name].icon}-outline`}
+                size={24}
+                color={focused ? 'green' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,1 @@
+export const timeZones = (): string[] => Intl.supportedValuesOf('timeZone');
