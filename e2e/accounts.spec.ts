@@ -72,7 +72,7 @@ test('an invite joins its farm; More switches farm and language, and signs out',
   await (await farm.signUp(email)).newFarm({ name: 'Own Farm' });
   const { code } = await farm.post('/invites', { farm_id: farm.id, email, profile: 'technician' });
   await page.goto(farm.urls[0]);
-  await app.choose('I have an invite');
+  await app.choose('Invite code');
   await app.fill({ 'Invite code': ` ${code.toLowerCase()}`, 'E-mail address': email, Password: PASSWORD });
   await app.tap('Join the farm');
   await app.tab('More');

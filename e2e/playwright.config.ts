@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from '../scripts/lib/chromium.mjs';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -15,6 +14,6 @@ export default defineConfig({
     timezoneId: 'Pacific/Auckland',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH || undefined },
   },
 });

@@ -1,6 +1,6 @@
 // npm test [-- suite [filter…]] runs every suite, or one suite's files whose path has a filter in it.
 import { join } from 'node:path';
-import { ensureChromium } from './lib/chromium.mjs';
+import { ensureChromium, findChromium } from './lib/chromium.mjs';
 import { findPostgres, startPostgres } from './lib/postgres.mjs';
 import { ROOT, run } from './lib/run.mjs';
 import { filesIn } from './lib/stale.mjs';
@@ -32,7 +32,9 @@ const SUITES = {
   async browser() {
     await installAndBuild();
     ensureChromium();
-    run(process.execPath, ['node_modules/@playwright/test/cli.js', 'test', '-c', 'e2e', ...filters]);
+    run(process.execPath, ['node_modules/@playwright/test/cli.js', 'test', '-c', 'e2e', ...filters], {
+      env: { CHROMIUM_PATH: findChromium() },
+    });
   },
 };
 

@@ -35,4 +35,6 @@ export interface Session {
   token: string;
   user: User;
   memberships: { farm_id: string; farm_name: string; profile: Profile }[];
+  /** In the answer to an accepted invite. */
+  joined_farm_id?: string;
 }

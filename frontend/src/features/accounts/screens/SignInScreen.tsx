@@ -37,8 +37,7 @@ export function SignInScreen(): ReactElement {
   const save = async ({ server: typed, ...body }: InferType<typeof inviteForm>): Promise<void> => {
     const server = serverAddress(typed);
     const account = await createSend(server)<Session>({ url: WAYS_IN[way].url, method: 'POST', body });
-    // Memberships come in the order of joining, so an invite's farm is the last.
-    dispatch(signedIn({ account, server, farmId: way === 'invite' ? account.memberships.at(-1)?.farm_id : undefined }));
+    dispatch(signedIn({ account, server, farmId: account.joined_farm_id }));
   };
 
   return (
