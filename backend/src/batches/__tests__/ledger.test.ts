@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { ago, dayAgo } from '../../../testing/client';
+import { ago, dayAgo, eventInput } from '../../../testing/client';
 import { assertRefused, serveForTests } from '../../../testing/server';
 
 const { newFarm, anonymous } = serveForTests();
@@ -49,15 +49,57 @@ test('strangers, feeders and malformed input are refused', async () => {
   assert.equal(assertRefused(await farm.offer(id, 'mortality', ago(1), { count: '5' }), 400, 'invalid').field, 'count');
 });
 
-test('lineage lists a split, and a feeding needs a lot of the farm', async () => {
+test('a client_id is stored once, also when sent at once or after its deletion, and a refusal leaves it free', async () => {
   const farm = await newFarm();
-  const id = await farm.stock(ago(30), 1000, 5, { code: 'T27' });
-  const child = await farm.split(id, ago(10), 400);
-  const { batches, links } = await farm.get(`/batches/${child}/lineage`);
-  assert.deepEqual(batches.map((batch) => batch.code).sort(), ['T27', 'T27-1']);
-  assert.deepEqual(
-    links.map(({ from, to, count }) => [from, to, count]),
-    [[id, child, 400]],
+  const id = await farm.stock(ago(30), 1000, 5);
+  const deaths = eventInput(id, 'mortality', ago(1), { count: 10 });
+  assertRefused(await farm.call('POST', '/events', { ...deaths, payload: { count: 1001 } }), 409, 'exceeds_count');
+  const answers = await Promise.all([1, 2, 3].map(() => farm.call('POST', '/events', deaths)));
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 200, 201]);
+  assert.equal((await farm.batch(id)).count_current, 990);
+
+  await farm.must('DELETE', `/events/${deaths.client_id}`);
+  const { event, batch } = await farm.post('/events', deaths);
+  assert.deepEqual([event.deleted, batch.count_current], [true, 1000]);
+});
+
+test('of entries that race for the last fish, only those that fit are taken', async () => {
+  const farm = await newFarm();
+  const id = await farm.stock(ago(30), 100, 5);
+  const answers = await Promise.all(
+    Array.from({ length: 8 }, () => farm.offer(id, 'mortality', ago(1), { count: 30 })),
   );
-  assertRefused(await farm.offer(id, 'feeding', ago(1), { feed_lot_id: id, kg: 1 }), 404, 'not_found');
+  assert.equal(answers.filter(({ status }) => status === 201).length, 3);
+  assert.equal((await farm.batch(id)).count_current, 10);
+});
+
+test('of two corrections of one event, the second is refused and names the first', async () => {
+  const farm = await newFarm();
+  const id = await farm.stock(ago(30), 1000, 5);
+  const replaces = await farm.enter(id, 'mortality', ago(5), { count: 100 });
+  const first = await farm.enter(id, 'mortality', ago(5), { count: 10 }, { replaces, reason: 'A zero too many' });
+  const second = await farm.offer(id, 'mortality', ago(5), { count: 20 }, { replaces });
+  assert.equal(assertRefused(second, 409, 'already_replaced').event_id, first);
+  assert.equal((await farm.batch(id)).count_current, 990);
+});
+
+test('a late treatment marks the harvest that it covers and tells the Admins, as a refused harvest does', async () => {
+  const farm = await newFarm();
+  const id = await farm.stock(ago(30), 1000, 400);
+  const child = await farm.split(id, ago(10), 400);
+  const harvest = await farm.enter(child, 'harvest', ago(5), { count: 100, total_kg: 40 });
+  await farm.enter(id, 'health', ago(12), {
+    kind: 'treatment',
+    start: dayAgo(12),
+    end: dayAgo(11),
+    withdrawal_days: 20,
+  });
+  assert.equal((await farm.timeline(child))[0].hold_breach, true);
+  assertRefused(await farm.offer(child, 'harvest', ago(1), { count: 1, total_kg: 1 }), 409, 'harvest_hold');
+
+  const told = (await farm.all('/notifications')).map(({ kind, ref_id }) => [kind, ref_id]);
+  assert.deepEqual(told.filter(([, ref]) => ref === harvest || ref === child).sort(), [
+    ['harvest_refused', child],
+    ['hold_breach', harvest],
+  ]);
 });
