@@ -31,7 +31,7 @@ async function forward(
 }
 
 export function recallBatch(context: Context, user: User, id: string): Promise<Recall> {
-  return readBatch(context, user, id, 'see_records', (db, { code, state }, { tz }) => {
+  return readBatch(context, user, id, 'manage_batches', (db, { code, state }, { tz }) => {
     const subject = { kind: 'batch', code, species: state.species } as const;
     return forward(db, subject, new Map([[id, FIRST_PLACE]]), { now: context.now(), tz });
   });
@@ -40,7 +40,7 @@ export function recallBatch(context: Context, user: User, id: string): Promise<R
 /** Forward from a health record, or back from a harvest. */
 export function recallEvent(context: Context, user: User, id: string): Promise<Recall> {
   return inSnapshot(context.db, async (db) => {
-    const { tz } = await accessToRow(db, user, 'events', id, 'see_records');
+    const { tz } = await accessToRow(db, user, 'events', id, 'manage_batches');
     const [event] = await eventsFrom(liveEvents(db).where('id', '=', id));
     if (event?.type !== 'health' && event?.type !== 'harvest') throw notFound('health record or harvest');
     const [batch, clock] = [await getBatch(db, event.batch_id), { now: context.now(), tz }];
@@ -56,7 +56,7 @@ export function recallEvent(context: Context, user: User, id: string): Promise<R
 
 export function recallFeedLot(context: Context, user: User, id: string): Promise<Recall> {
   return inSnapshot(context.db, async (db) => {
-    const { tz } = await accessToRow(db, user, 'feed_lots', id, 'see_records');
+    const { tz } = await accessToRow(db, user, 'feed_lots', id, 'manage_batches');
     const lot = await db
       .selectFrom('feed_lots')
       .select(['product', 'expiry'])

@@ -51,6 +51,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   const isHarvest = sql<boolean>`hold_breach is not null`;
   await index(db, 'events', 'farm_harvests', ['farm_id', 'at', 'seq']).where(isHarvest).execute();
   await index(db, 'events', 'batch_harvests', ['batch_id']).where(isHarvest).execute();
+  // The growth chart and the family read these, and must not walk a batch's deaths to find them.
+  const isMilestone = sql<boolean>`type in ('stocking', 'sampling', 'transfer', 'harvest')`;
+  await index(db, 'events', 'milestones', ['batch_id', 'at', 'seq']).where(isMilestone).execute();
 
   await db.schema
     .createTable('checkpoints')

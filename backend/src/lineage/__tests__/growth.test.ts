@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { growthInBook, type GrowthCurve } from '@aquafarm/domain';
+import { LAST_PLACE, growthInBook, type GrowthCurve } from '@aquafarm/domain';
+import { sql, type KyselyPlugin, type RootOperationNode } from 'kysely';
 import { ago } from '../../../testing/client';
 import { serveForTests } from '../../../testing/server';
+import { milestonesOf } from '../queries';
 
-const { newFarm } = serveForTests();
+const { newFarm, contexts } = serveForTests();
 
 const sampled = (weight_g: number) => ({ sample_count: 10, total_weight_g: weight_g * 10 });
 const pointsOf = ({ weighings }: Pick<GrowthCurve, 'weighings'>) =>
@@ -56,4 +58,22 @@ test('the step that a merge causes is not growth, on either side of a split', as
     await farm.enter(id, 'sampling', ago(20), sampled(25));
     assert.equal((await farm.get(`/batches/${id}/growth`)).weighings.at(-1).adg_g_day, 0.5);
   }
+});
+
+test('weighings are found by an index that holds no deaths or feedings', async (t) => {
+  if (process.env.TEST_DATABASE_URL) return t.skip('The plan is read from SQLite.');
+  const { db } = contexts[0]!;
+  const asked: RootOperationNode[] = [];
+  const listener: KyselyPlugin = {
+    transformQuery: ({ node }) => (asked.push(node), node),
+    transformResult: async ({ result }) => result,
+  };
+  await milestonesOf(db.withPlugin(listener), 'batch', LAST_PLACE);
+  const plans = [];
+  for (const node of asked) {
+    const query = db.getExecutor().compileQuery(node, sql``.compile(db).queryId);
+    const { rows } = await db.executeQuery<{ detail: string }>({ ...query, sql: `explain query plan ${query.sql}` });
+    plans.push(rows[0]?.detail.match(/INDEX (\w+)/)?.[1]);
+  }
+  assert.deepEqual(plans, ['events_milestones', 'events_received']);
 });

@@ -88,13 +88,14 @@ test('the lineage has every start, link and harvest, and nothing deleted', async
   assert.deepEqual(pick(family.harvests, 'total_kg').flat(), [120, 45]);
 });
 
-test('only those who may see the records can ask, and only about what can be recalled', async () => {
+test('strangers and other profiles are refused, and so is what cannot be recalled', async () => {
   const { farm, a, before, after } = await mixedFarm();
-  const [plant, stranger] = [await farm.join('plant'), await farm.signUp()];
+  const [plant, feeder, stranger] = [await farm.join('plant'), await farm.join('feeder'), await farm.signUp()];
   const ofBatch = ['lineage', 'growth', 'recall'].map((call) => `/batches/${a}/${call}`);
   for (const path of [...ofBatch, `/events/${after}/recall`, `/feed-lots/${await addLot(farm)}/recall`]) {
     assertRefused(await stranger.call('GET', path), 404, 'not_found');
     assertRefused(await plant.call('GET', path), 403, 'forbidden');
+    assert.equal((await feeder.call('GET', path)).status, path.endsWith('recall') ? 403 : 200);
   }
   await farm.must('DELETE', `/events/${before}`);
   for (const id of [before, await farm.enter(a, 'mortality', ago(1), { count: 1 }), 'nonsense']) {
