@@ -1,5 +1,6 @@
 import { farmDay, type Profile } from '@aquafarm/domain';
 import { Caller, PASSWORD, type FarmCaller } from '../backend/testing/client';
+import { addPlantResults } from './plant';
 import { Simulation, type Entry } from './simulation';
 import { FARM, UNITS, type UnitName } from './site';
 import { liveTheYear } from './story';
@@ -16,6 +17,8 @@ export interface Demo {
   /** Ids by name and by code. */
   units: Record<UnitName, string>;
   batches: Record<string, string>;
+  /** The public page behind a QR code. */
+  originPath: string;
 }
 
 async function hireStaff(url: string): Promise<Demo['staff']> {
@@ -61,8 +64,10 @@ export async function buildDemo(url: string): Promise<Demo> {
   await warehouse.clearOldLots();
   await addFeedTables(staff.admin);
   await addWater(staff, units, now);
+  await addPlantResults(staff.plant, entries, [...year.shoals.values()]);
 
   const batches = Object.fromEntries([...year.shoals].map(([code, { id }]) => [code, id]));
   await staff.admin.post(`/batches/${batches['TIL-01-1']}/close`);
-  return { staff, units, batches };
+  const { token } = await staff.technician.post('/trace-codes', { batch_id: batches['TIL-02-1'] });
+  return { staff, units, batches, originPath: `/t/${token}` };
 }

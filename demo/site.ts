@@ -34,6 +34,7 @@ export interface Band {
 export const SPECIES = {
   'Nile tilapia': {
     fcr: 1.35,
+    filletShare: 0.34,
     rows: [
       { min_g: 0, max_g: 10, rate_pct: 6.5, product: 'Tilapia starter' },
       { min_g: 10, max_g: 40, rate_pct: 4.2, product: 'Tilapia starter' },
@@ -44,6 +45,7 @@ export const SPECIES = {
   },
   'Rainbow trout': {
     fcr: 1.15,
+    filletShare: 0.54,
     rows: [
       { min_g: 0, max_g: 30, rate_pct: 3, product: 'Trout juvenile' },
       { min_g: 30, max_g: 100, rate_pct: 2, product: 'Trout juvenile' },
@@ -51,5 +53,5 @@ export const SPECIES = {
       { min_g: 300, max_g: 5000, rate_pct: 0.8, product: 'Trout grower' },
     ],
   },
-} satisfies Record<string, { fcr: number; rows: Band[] }>;
+} satisfies Record<string, { fcr: number; filletShare: number; rows: Band[] }>;
 export type Species = keyof typeof SPECIES;
