@@ -27,8 +27,10 @@ const SUITES = {
     console.log('Skipped: PostgreSQL is not installed.');
     if (process.env.CI) process.exit(1);
   },
-  app: () =>
-    run(process.execPath, [join(ROOT, 'node_modules/jest/bin/jest.js'), ...filters], { cwd: join(ROOT, 'frontend') }),
+  async app() {
+    await buildServer();
+    run(process.execPath, [join(ROOT, 'node_modules/jest/bin/jest.js'), ...filters], { cwd: join(ROOT, 'frontend') });
+  },
   async browser() {
     await installAndBuild();
     ensureChromium();

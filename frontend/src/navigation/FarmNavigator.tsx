@@ -1,7 +1,7 @@
 import { can } from '@aquafarm/domain';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { farmOpened } from '@/features/accounts/store/sessionSlice';
 import { NotificationWatcher } from '@/features/notifications/components/NotificationWatcher';
@@ -20,7 +20,8 @@ export function FarmNavigator(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const isNewFarm = useAppSelector((state) => state.session.isNewFarm);
+  // Kept as it was at the start: the container mounts anew if its initial state is taken away.
+  const [isNewFarm] = useState(useAppSelector((state) => state.session.isNewFarm));
   const names = (Object.keys(ABILITY_FOR) as ScreenName[]).filter(
     (name) => SCREENS[name] && can(profile, ABILITY_FOR[name]),
   );
