@@ -11,6 +11,7 @@ import { feedRoutes } from './feed/routes';
 import { PUBLIC, requireSessions } from './http/authentication';
 import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';
+import { allowEmptyJson } from './http/input';
 import { loggerOptions } from './http/logging';
 import { webApp } from './http/webApp';
 import { lineageRoutes } from './lineage/routes';
@@ -41,6 +42,7 @@ async function api(app: FastifyInstance, context: Context): Promise<void> {
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   requireSessions(app, context);
+  allowEmptyJson(app);
 
   app.get('/health', PUBLIC, async () => {
     await context.db.selectFrom('farms').select('id').limit(1).execute();

@@ -4,10 +4,9 @@ import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { ago, type FarmCaller } from '../testing/client';
+import { enterHistory, oneDeath } from '../testing/history';
 import { aquafarm, assertOneLine, scratchFolder, serve, until } from './support/command';
 import { ENGINES } from './support/engines';
-import { enterHistory } from './support/history';
-import { oneDeath } from './support/writers';
 
 async function readFarm(farm: FarmCaller) {
   const { farm: about, ...copy } = await farm.get(`/farms/${farm.id}/changes`);

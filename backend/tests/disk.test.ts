@@ -6,9 +6,10 @@ import { describe, test } from 'node:test';
 import { DAY_MS } from '@aquafarm/domain';
 import { sql } from 'kysely';
 import { Caller, ago } from '../testing/client';
+import { asRecords, oneDeath } from '../testing/history';
 import { assertRefused, serveForTests } from '../testing/server';
 import { addressIn, aquafarm, launch, scratchFolder, until } from './support/command';
-import { asRecords, assertNoneLostOrDoubled, oneDeath, startWriters } from './support/writers';
+import { assertNoneLostOrDoubled, startWriters } from './support/writers';
 
 const NEEDS_PRLIMIT = { skip: spawnSync('prlimit', ['--version']).status !== 0 && 'prlimit is not installed' };
 

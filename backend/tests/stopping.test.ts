@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { test } from 'node:test';
 import { ago } from '../testing/client';
+import { oneDeath } from '../testing/history';
 import { aquafarm, scratchFolder, serve, until } from './support/command';
 import { ENGINES } from './support/engines';
-import { assertNoneLostOrDoubled, oneDeath, startWriters } from './support/writers';
+import { assertNoneLostOrDoubled, startWriters } from './support/writers';
 
 for (const { name, options, empty } of ENGINES) {
   test(

@@ -1,5 +1,5 @@
 import { fields, notFound, pageFields } from '@aquafarm/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 const idField = fields.id().required();
 
@@ -16,4 +16,12 @@ export function pathId({ params }: FastifyRequest): string {
   const { id } = params as { id: string };
   if (!idField.isValidSync(id)) throw notFound('record');
   return id.toLowerCase();
+}
+
+/** Many clients say "JSON" on every call, even on one with no body. */
+export function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
 }

@@ -1,10 +1,6 @@
 import assert from 'node:assert/strict';
-import { ago, eventInput, type FarmCaller } from '../../testing/client';
-
-export const oneDeath = (batch: string, daysAgo = 1) =>
-  eventInput(batch, 'mortality', ago(daysAgo), { count: 1, cause: 'unknown' });
-
-export const asRecords = (events: object[]) => ({ records: events.map((body) => ({ path: '/events', body })) });
+import type { FarmCaller } from '../../testing/client';
+import { asRecords, oneDeath } from '../../testing/history';
 
 /**
  * Phones that record single deaths, late ones too, until they are stopped or the server stops answering. Half of them

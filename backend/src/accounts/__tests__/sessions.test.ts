@@ -57,7 +57,7 @@ test('refresh lists new farms, and signing out ends that session alone', async (
   const farm = await phone.newFarm();
   await phone.post('/auth/signout');
   assertRefused(await phone.call('POST', '/auth/refresh'), 401, 'unauthorized');
-  const { token, memberships } = await tablet.post('/auth/refresh');
+  const { token, memberships } = await tablet.must('POST', '/auth/refresh', '');
   assert.deepEqual([token, memberships[0].farm_id], [tablet.session.token, farm.id]);
   for (const authorization of ['', 'Bearer', 'Bearer nonsense', `Basic ${token}`, token]) {
     assertRefused(await anonymous.call('POST', '/auth/refresh', {}, { authorization }), 401, 'unauthorized');

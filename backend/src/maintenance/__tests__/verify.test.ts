@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { serveForTests } from '../../../testing/server';
-import { enterHistory } from '../../../tests/support/history';
+import { enterHistory } from '../../../testing/history';
 import { verifyBatch } from '../verifyBatch';
 import { verifyAll } from '../verify';
 import { verifyDraws, verifyFeedLot } from '../verifyFeed';

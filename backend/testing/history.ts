@@ -1,6 +1,11 @@
-import { addLot, addTable, moveInput } from '../../src/feed/__tests__/fixtures';
-import { ago, dayAgo, type FarmCaller } from '../../testing/client';
-import { asRecords, oneDeath } from './writers';
+import { randomUUID } from 'node:crypto';
+import { addLot, addTable, moveInput } from '../src/feed/__tests__/fixtures';
+import { ago, dayAgo, eventInput, newEmail, type FarmCaller } from './client';
+
+export const oneDeath = (batch: string, daysAgo = 1) =>
+  eventInput(batch, 'mortality', ago(daysAgo), { count: 1, cause: 'unknown' });
+
+export const asRecords = (events: object[]) => ({ records: events.map((body) => ({ path: '/events', body })) });
 
 /**
  * Enters every kind of event, with late entries, corrections and deletions, and enough lines for a checkpoint.
@@ -43,4 +48,19 @@ export async function enterHistory(farm: FarmCaller) {
   const mistaken = await farm.split(parent, ago(33), 50);
   await farm.must('DELETE', `/events/${(await farm.timeline(mistaken))[0].id}`);
   return { lot, table, parent, child, other, harvest, health, death };
+}
+
+/** That history, and one of everything else that a farm keeps. */
+export async function enterEverything(farm: FarmCaller) {
+  const [history, farm_id] = [await enterHistory(farm), farm.id];
+  const unit = (await farm.batch(history.parent)).unit_id;
+  const rule = (await farm.post('/alert-rules', { farm_id, param: 'do_mgl', min: 4 })).id;
+  const sensor = await farm.post('/sensors', { unit_id: unit, name: 'Buoy' });
+  await farm.call('POST', '/sensors/readings', { do_mgl: 3.1 }, { 'x-sensor-key': sensor.key });
+  const reading = randomUUID();
+  await farm.post('/readings', { client_id: reading, unit_id: unit, at: ago(2), ph: 7.2, temp_c: 27.5 });
+  await farm.post('/plant-results', { harvest_event_id: history.harvest, received_kg: 280, fillet_kg: 140 });
+  const trace = await farm.post('/trace-codes', { batch_id: history.other });
+  const invite = await farm.post('/invites', { farm_id, email: newEmail(), profile: 'feeder' });
+  return { ...history, unit, rule, sensor, reading, trace, invite };
 }
