@@ -7,7 +7,7 @@ import { read, type Awaitable, type LedgerSource, type Reading } from '../ledger
 import { toGrams } from '../ledger/tallies';
 import { Refusal, type RefusalDetails } from '../refusal';
 import { isExpired, lotAfter, type FeedLot } from './stock';
-import { rationOf, type FeedTable } from './tables';
+import { rationOf, type FeedTable, type Ration } from './tables';
 
 export type Feeding = LedgerEvent<'feeding'>;
 
@@ -34,6 +34,10 @@ export function asFeeding(event: LedgerEvent | undefined): Feeding | undefined {
   return event?.type === 'feeding' ? event : undefined;
 }
 
+export function isOverfed(ration: Ration, grams: number): boolean {
+  return grams > toGrams(ration.kg * USUAL_SHARE);
+}
+
 /** A feeding's cost at its lot's price. A correction that keeps the lot keeps the price too. */
 export function costOf({ payload }: Feeding, lot: FeedLot, corrected?: Feeding): number {
   const grams = toGrams(payload.kg);
@@ -56,7 +60,7 @@ function* passedProjection(
   const ration = state && rationOf(tables, state);
   if (!ration) return undefined;
   const total_g = (yield* read(source.gramsFed(feeding.batch_id, day))) + extra_g;
-  return total_g > toGrams(ration.kg * USUAL_SHARE) ? ration.kg : undefined;
+  return isOverfed(ration, total_g) ? ration.kg : undefined;
 }
 
 /** One refusal names all that is unusual, since one `confirm` answers it. A correction is asked only what is new. */

@@ -1,3 +1,4 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { TodayScreen } from './TodayScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = { Today: TodayScreen };

@@ -1,0 +1,155 @@
+import {
+  asFeeding,
+  farmDay,
+  feedingSchema,
+  feedingsIn,
+  fields,
+  gramsOf,
+  isExpired,
+  isOverfed,
+  kgLeft,
+  lotToUse,
+  rationAt,
+  recordId,
+  spanOfDay,
+  toGrams,
+  type Book,
+  type Instant,
+  type Ration,
+} from '@aquafarm/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Notice, Text, type WayOut } from '@/components';
+import {
+  FormScreen,
+  MomentField,
+  NumberField,
+  ResultCard,
+  SelectField,
+  TextField,
+  useSchemaForm,
+} from '@/components/forms';
+import type { EventDraft } from '@/features/batches/components/WithEventDraft';
+import { useEntrySaver } from '@/hooks/useEntrySaver';
+import { useFormat } from '@/hooks/useFormat';
+import { now } from '@/services/clock';
+import { useFarm } from '@/store/hooks';
+import { useFeedTables, useLots } from '../hooks/useFeed';
+import { Progress } from './Progress';
+
+const moment = fields.instant().required(fields.REQUIRED);
+const formSchema = feedingSchema.shape({ at: moment, reason: fields.text() });
+
+function DayTotal({ ration, total_g }: { ration: Ration; total_g: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [share, isOver] = [total_g / 1000 / ration.kg, isOverfed(ration, total_g)];
+  return (
+    <ResultCard
+      text={t('feed.feeding.dayTotal', { total: format.kg(total_g / 1000), projected: format.kg(ration.kg) })}
+      detail={isOver ? t('feed.feeding.over', { percent: format.percent(100 * (share - 1), 0) }) : undefined}
+    >
+      <Progress share={share} isOver={isOver} />
+    </ResultCard>
+  );
+}
+
+export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'feeding'> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { farm, units, feed_lots } = useFarm();
+  const [tables, lots, saveEntries] = [useFeedTables(), useLots(), useEntrySaver()];
+  const { id: batch_id, code, state } = book.batch;
+  const { start, original } = draft;
+
+  // The day's other feedings: not the one corrected, nor this one once it is queued.
+  const blank = draft.toEntry({ type: 'feeding', batch_id, at: now(), payload: { feed_lot_id: '', kg: 0 } });
+  const dayAt = (at: Instant): { day: string; ration: Ration | null; fed_g: number } => {
+    const day = farmDay(at, farm.tz);
+    const feedings = feedingsIn(book, spanOfDay(day, farm.tz));
+    const others = feedings.filter(({ id }) => id !== original?.id && id !== recordId(blank));
+    return { day, ration: rationAt(tables, book, at, farm.tz), fed_g: gramsOf(others) };
+  };
+
+  const [defaults] = useState(() => {
+    if (start) return { note: '', ...start.payload, at: start.at, reason: draft.reason ?? '' };
+    const at = now();
+    const { day, ration, fed_g } = dayAt(at);
+    const lastLot = feed_lots[asFeeding(book.lines.findLast(asFeeding))?.payload.feed_lot_id ?? ''];
+    const lot = lotToUse(lots, ration?.product ?? lastLot?.product, day);
+    return { feed_lot_id: lot?.id ?? null, kg: (ration && kgLeft(ration, fed_g)) || null, at, note: '', reason: '' };
+  });
+  const form = useSchemaForm(formSchema, defaults);
+  const [feedLotId, kg, at] = useWatch({ control: form.control, name: ['feed_lot_id', 'kg', 'at'] });
+  const { day, ration, fed_g } = dayAt(moment.isValidSync(at) ? at : defaults.at);
+  const lot = feed_lots[feedLotId ?? ''];
+  const offered = lots.filter((other) => other === lot || other.kg_on_hand > 0 || !isExpired(other, day));
+
+  const receive: WayOut = {
+    label: t('feed.stock.receiveStock'),
+    onPress: () =>
+      lot ? navigation.navigate('StockMoveForm', { feedLotId: lot.id }) : navigation.navigate('FeedLotForm'),
+  };
+  const rationText = ration && {
+    kg: format.kg(ration.kg),
+    product: ration.product,
+    rate: format.percent(ration.rate_pct, 2),
+    fed: format.kg(fed_g / 1000),
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      save={({ at: when, reason, ...payload }) =>
+        saveEntries([draft.toEntry({ type: 'feeding', batch_id, at: when, payload }, reason)])
+      }
+      wayOut={(failure) => (failure.code === 'insufficient_stock' ? receive : undefined)}
+      result={ration && <DayTotal ration={ration} total_g={fed_g + toGrams(Math.max(0, kg || 0))} />}
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="heading">{units[state.unit_id]?.name}</Text>
+          <Text variant="small" tone="muted">
+            {[code, state.species, format.grams(state.avg_weight_g)].join(' · ')}
+          </Text>
+        </View>
+        <Button
+          kind="plain"
+          size="small"
+          label={t('feed.feeding.openBatch')}
+          onPress={() => navigation.navigate('BatchDetail', { batchId: batch_id })}
+        />
+      </View>
+      {!ration && <Notice text={t('feed.noBand')} />}
+      <NumberField
+        name="kg"
+        label={t('feed.feeding.kg')}
+        unit="kg"
+        meaning="measure"
+        hint={rationText ? t('feed.feeding.ration', rationText) : undefined}
+      />
+      <SelectField
+        name="feed_lot_id"
+        label={t('screens.FeedLot')}
+        options={offered.map(({ id, product, kg_on_hand, expiry }) => ({
+          value: id,
+          label: [product, format.kg(kg_on_hand), format.day(expiry)].join(' · '),
+        }))}
+        hint={t('feed.feeding.lotHint')}
+      />
+      {lot && isExpired(lot, day) && (
+        <Notice tone="warning" text={t('feed.feeding.expired', { day: format.day(lot.expiry) })} />
+      )}
+      {!lot && ration && !lotToUse(lots, ration.product, day) && (
+        <Notice tone="warning" text={t('feed.feeding.noLot', { product: ration.product })} action={receive} />
+      )}
+      <MomentField name="at" />
+      <TextField name="note" label={t('common.note')} optional />
+      {original && <TextField name="reason" label={t('feed.feeding.reason')} optional />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty } from '@/components';
+import { useUnits } from '@/hooks/useFarmLists';
+import { useCan } from '@/store/hooks';
+
+/** Leads to the step that the farm lacks, or names who can take it. */
+export function NothingStocked(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [canAddUnit, canStock] = [useCan('administer'), useCan('manage_batches')];
+  const addUnit = { label: t('farms.addUnit'), onPress: () => navigation.navigate('UnitForm') };
+  const stock = { label: t('feed.today.stock'), onPress: () => navigation.navigate('StockingForm') };
+  return useUnits().length ? (
+    <Empty
+      icon="fish-outline"
+      title={t('feed.noFish')}
+      hint={t(canStock ? 'feed.today.noFishHint' : 'feed.today.noFishAsk')}
+      action={canStock ? stock : undefined}
+    />
+  ) : (
+    <Empty
+      icon="water-outline"
+      title={t('farms.noUnits')}
+      hint={t(canAddUnit ? 'farms.noUnitsHint' : 'farms.noUnitsAskAdmin')}
+      action={canAddUnit ? addUnit : undefined}
+    />
+  );
+}
