@@ -1,3 +1,39 @@
-export const en = {};
+export const en = {
+  none: 'No harvests yet',
+  noneHint: 'Each harvest that the farm records appears here, ready for its plant result.',
+  harvested: 'Harvested',
+  fish: 'Fish',
+  yield: 'Yield',
+  add: 'Add plant result',
+  correct: 'Edit result',
+  origin: 'Origin',
+  breach: 'Harvested during a hold',
+  breachHint: 'A withdrawal period or quarantine had not ended. Speak to an Admin before these fish are sold.',
+  received: 'Received',
+  gutted: 'Gutted',
+  fillet: 'Fillet',
+  rejects: 'Rejects',
+  grade: 'Grade',
+  yieldIs: 'Yield {{percent}}',
+  yieldDetail: '{{fillet}} of fillet from {{received}} received',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  none: 'Pas encore de récolte',
+  noneHint: 'Chaque récolte saisie par la ferme apparaît ici, prête pour son résultat d’usine.',
+  harvested: 'Récolté',
+  fish: 'Poissons',
+  yield: 'Rendement',
+  add: 'Saisir le résultat',
+  correct: 'Modifier le résultat',
+  origin: 'Origine',
+  breach: 'Récolté pendant un blocage',
+  breachHint: 'Un délai d’attente ou une quarantaine courait encore. Prévenez un administrateur avant toute vente.',
+  received: 'Reçu',
+  gutted: 'Éviscéré',
+  fillet: 'Filets',
+  rejects: 'Rebuts',
+  grade: 'Qualité',
+  yieldIs: 'Rendement {{percent}}',
+  yieldDetail: '{{fillet}} de filets pour {{received}} reçus',
+};

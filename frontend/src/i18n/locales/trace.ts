@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  none: 'No QR code in use',
+  noneHint:
+    'Buyers scan it to see the species, region, dates, treatments and feed. It shows no people, buyers or costs.',
+  generate: 'Generate QR code',
+  another: 'Generate another',
+  madeOn: 'Made {{moment}}',
+  picture: 'QR code of batch {{code}}',
+  batch: 'Batch {{code}}',
+  scan: 'Scan to see where this fish comes from',
+  share: 'Share',
+  print: 'Print',
+  open: 'Open page',
+  revoke: 'Revoke',
+  revoked: 'Revoked',
+  revokeTitle: 'Revoke this code?',
+  revokeBody: 'Every label printed with it will say “This code is no longer valid”. This cannot be undone.',
+  loopback: 'Buyers cannot open this link',
+  loopbackHint: 'It works only on the server’s own computer. Set PUBLIC_URL on the server before you print.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  none: 'Aucun code QR en service',
+  noneHint:
+    'Les acheteurs le scannent pour voir l’espèce, la région, les dates, les soins et l’aliment. Il ne montre ni personnes, ni acheteurs, ni coûts.',
+  generate: 'Générer un code QR',
+  another: 'En générer un autre',
+  madeOn: 'Créé le {{moment}}',
+  picture: 'Code QR du lot {{code}}',
+  batch: 'Lot {{code}}',
+  scan: 'Scannez pour voir d’où vient ce poisson',
+  share: 'Partager',
+  print: 'Imprimer',
+  open: 'Voir la page',
+  revoke: 'Révoquer',
+  revoked: 'Révoqué',
+  revokeTitle: 'Révoquer ce code ?',
+  revokeBody: 'Toutes les étiquettes qui le portent afficheront « Ce code n’est plus valide ». C’est irréversible.',
+  loopback: 'Les acheteurs ne peuvent pas ouvrir ce lien',
+  loopbackHint: 'Il ne marche que sur l’ordinateur du serveur. Réglez PUBLIC_URL sur le serveur avant d’imprimer.',
+};

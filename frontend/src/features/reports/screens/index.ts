@@ -1,3 +1,8 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { CompareScreen } from './CompareScreen';
+import { ReportsScreen } from './ReportsScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = {
+  Reports: ReportsScreen,
+  Compare: CompareScreen,
+};

@@ -1,3 +1,6 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { TraceCodesScreen } from './TraceCodesScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = {
+  TraceCodes: TraceCodesScreen,
+};
