@@ -1,7 +1,6 @@
 import {
   comparedBatch,
   farmIndices,
-  postLines,
   startOfFarmDay,
   type Batch,
   type BatchPeriod,
@@ -13,7 +12,7 @@ import {
   type ReportRow,
   type User,
 } from '@aquafarm/domain';
-import { getBatches, linesOf, linksFrom, stateAt } from '../batches/queries';
+import { getBatches, linksFrom, stateAt } from '../batches/queries';
 import { batchPeriod, periodEnd } from '../batches/report';
 import { batchOfRow } from '../batches/rows';
 import { readBatch } from '../batches/service';
@@ -21,6 +20,7 @@ import type { Context } from '../context';
 import { inSnapshot } from '../db/helpers';
 import type { Db } from '../db/schema';
 import { accessToFarm } from '../farms/access';
+import { showGrowth } from '../lineage/service';
 
 async function batchesIn(db: Db, farmId: string, period: Period, tz: string): Promise<Batch[]> {
   const until = periodEnd(period, tz);
@@ -84,10 +84,11 @@ export async function compareBatches(
 ): Promise<{ series: ComparedBatch[] }> {
   const series: ComparedBatch[] = [];
   for (const id of ids) {
-    const compared = await readBatch(context, user, id, 'manage_batches', async (db, batch, { tz }) =>
-      comparedBatch(batch, postLines({ batch, opening: null, lines: await linesOf(db, batch, null) }, tz), tz),
-    );
-    series.push(compared);
+    const { batch, tz } = await readBatch(context, user, id, 'manage_batches', async (_db, batch, { tz }) => ({
+      batch,
+      tz,
+    }));
+    series.push(comparedBatch(batch, (await showGrowth(context, user, id)).weighings, tz));
   }
   return { series };
 }

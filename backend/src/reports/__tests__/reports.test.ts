@@ -79,7 +79,7 @@ test('a period leaves out deleted, closed and future batches, but no feed', asyn
   assert.equal(assertRefused(backwards, 400, 'invalid').field, 'to');
 });
 
-test('compare gives weight by day in culture, and a child carries on its parent’s days', async () => {
+test('compare gives weight by day in culture, and a child carries on its parent’s line', async () => {
   const farm = await newFarm();
   const parent = await farm.stock(ago(60), 1000, 5);
   await weigh(farm, parent, ago(40), 19);
@@ -92,7 +92,7 @@ test('compare gives weight by day in culture, and a child carries on its parent�
   const points = series.map((batch: any) => batch.points.map(({ day, weight_g }: any) => `${day}: ${weight_g}`));
   assert.deepEqual(points, [
     ['0: 5', '20: 20'],
-    ['30: 30', '50: 80'],
+    ['0: 5', '20: 20', '30: 30', '50: 80'],
   ]);
   for (const ids of [[], [parent, parent], [parent, 'x'], Array.from({ length: 6 }, () => randomUUID())]) {
     assertRefused(await farm.call('GET', `/compare?batch_ids=${ids}`), 400, 'invalid');
