@@ -4,7 +4,7 @@ import { join, relative } from 'node:path';
 import { ROOT, run } from './lib/run.mjs';
 import { whenStale } from './lib/stale.mjs';
 
-const { npm_command: command, INIT_CWD: calledFrom = ROOT } = process.env;
+const [command, calledFrom] = [process.env.npm_command, process.env.INIT_CWD ?? ROOT];
 const isCalledFromOutside = relative(ROOT, realpathSync(calledFrom)).split(/[\\/]/)[0] === '..';
 
 if (command === 'pack' || command === 'publish' || isCalledFromOutside) {

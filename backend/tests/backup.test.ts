@@ -5,8 +5,8 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { ago, type FarmCaller } from '../testing/client';
 import { enterHistory, oneDeath } from '../testing/history';
-import { aquafarm, assertOneLine, scratchFolder, serve, until } from './support/command';
-import { ENGINES } from './support/engines';
+import { aquafarm, assertOneLine, scratchFolder, serve, until } from './testing/command';
+import { ENGINES } from './testing/engines';
 
 async function readFarm(farm: FarmCaller) {
   const { farm: about, ...copy } = await farm.get(`/farms/${farm.id}/changes`);

@@ -6,7 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { version } from '../../package.json';
 import { freePort } from '../../scripts/lib/postgres.mjs';
 import { SetupError, readSettings } from '../src/settings';
-import { aquafarm, assertOneLine, scratchFolder, serve } from './support/command';
+import { aquafarm, assertOneLine, scratchFolder, serve } from './testing/command';
 
 test('--version and --help work, whatever the settings', async () => {
   assert.deepEqual(await aquafarm(['--version'], { PORT: 'x' }), { code: 0, stdout: `${version}\n`, stderr: '' });

@@ -8,8 +8,8 @@ import { sql } from 'kysely';
 import { Caller, ago } from '../testing/client';
 import { asRecords, oneDeath } from '../testing/history';
 import { assertRefused, serveForTests } from '../testing/server';
-import { addressIn, aquafarm, launch, scratchFolder, until } from './support/command';
-import { assertNoneLostOrDoubled, startWriters } from './support/writers';
+import { addressIn, aquafarm, launch, scratchFolder, until } from './testing/command';
+import { assertNoneLostOrDoubled, startWriters } from './testing/writers';
 
 const NEEDS_PRLIMIT = { skip: spawnSync('prlimit', ['--version']).status !== 0 && 'prlimit is not installed' };
 

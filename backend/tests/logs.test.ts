@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { PASSWORD } from '../testing/client';
 import { enterEverything } from '../testing/history';
 import { assertRefused } from '../testing/server';
-import { serve } from './support/command';
-import { NEEDS_POSTGRES, connect, emptyPostgres } from './support/engines';
+import { serve } from './testing/command';
+import { NEEDS_POSTGRES, connect, emptyPostgres } from './testing/engines';
 
 test('the fullest log holds no token, key or password, even when a query fails', NEEDS_POSTGRES, async (t) => {
   const settings = await emptyPostgres();

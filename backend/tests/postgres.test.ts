@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { Caller, PASSWORD, ago } from '../testing/client';
 import { oneDeath } from '../testing/history';
 import { assertRefused } from '../testing/server';
-import { aquafarm, serve, until } from './support/command';
-import { NEEDS_POSTGRES, connect, emptyPostgres, ownPostgres } from './support/engines';
-import { assertNoneLostOrDoubled, startWriters } from './support/writers';
+import { aquafarm, serve, until } from './testing/command';
+import { NEEDS_POSTGRES, connect, emptyPostgres, ownPostgres } from './testing/engines';
+import { assertNoneLostOrDoubled, startWriters } from './testing/writers';
 
 test('PostgreSQL going away under writers gives 503, and the same server recovers', NEEDS_POSTGRES, async (t) => {
   const farm = await (await serve(t, await emptyPostgres())).newFarm();

@@ -4,9 +4,9 @@ import { Agent, request } from 'node:http';
 import { test } from 'node:test';
 import { ago } from '../testing/client';
 import { oneDeath } from '../testing/history';
-import { aquafarm, scratchFolder, serve, until } from './support/command';
-import { ENGINES } from './support/engines';
-import { assertNoneLostOrDoubled, startWriters } from './support/writers';
+import { aquafarm, scratchFolder, serve, until } from './testing/command';
+import { ENGINES } from './testing/engines';
+import { assertNoneLostOrDoubled, startWriters } from './testing/writers';
 
 for (const { name, options, empty } of ENGINES) {
   test(

@@ -9,7 +9,7 @@ import Sqlite from 'better-sqlite3';
 import { version } from '../../../package.json';
 import { Caller } from '../../testing/client';
 import { enterEverything } from '../../testing/history';
-import { aquafarm, scratchFolder, serve, until } from '../support/command';
+import { aquafarm, scratchFolder, serve, until } from '../testing/command';
 
 test(`make the database of ${version}`, async (t) => {
   const [settings, file] = [{ DATA_DIR: scratchFolder() }, join(scratchFolder(), 'backup')];

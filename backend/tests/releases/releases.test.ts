@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { openSqlite, sqliteFile } from '../../src/db/connection';
 import { migrate } from '../../src/db/migrate';
 import { Caller, FarmCaller, PASSWORD } from '../../testing/client';
-import { aquafarm, scratchFolder, serve } from '../support/command';
+import { aquafarm, scratchFolder, serve } from '../testing/command';
 
 const HERE = new URL('.', import.meta.url);
 

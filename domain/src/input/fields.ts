@@ -8,6 +8,8 @@ export const MAX_FISH = 1_000_000_000;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+// PostgreSQL cannot store NUL, and neither engine can store half an emoji.
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
 export const REQUIRED = problem('required');
 
@@ -26,8 +28,7 @@ export function verbatim(): yup.StringSchema {
 }
 
 export function text(maxLength: number = MAX_TEXT): yup.StringSchema {
-  // PostgreSQL cannot store NUL.
-  return tidied((given) => given.replaceAll('\0', '').normalize().trim()).max(
+  return tidied((given) => given.replace(UNSTORABLE, '').normalize().trim()).max(
     maxLength,
     problem('too_long', maxLength),
   );

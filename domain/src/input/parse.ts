@@ -1,4 +1,4 @@
-import { ArraySchema, ObjectSchema, ValidationError, type InferType, type Schema } from 'yup';
+import { ArraySchema, MixedSchema, ObjectSchema, ValidationError, type InferType, type Schema } from 'yup';
 import { Refusal } from '../refusal';
 import { describeProblem } from './problems';
 
@@ -11,7 +11,10 @@ function knownPart(schema: unknown, value: unknown): unknown {
   if (schema instanceof ArraySchema && Array.isArray(value)) {
     return value.map((item) => knownPart(schema.innerType, item));
   }
-  if (!(schema instanceof ObjectSchema) || !value || typeof value !== 'object' || Array.isArray(value)) return value;
+  if (!value || typeof value !== 'object' || schema instanceof MixedSchema) return value;
+  // The wrong type, which yup refuses. It first tries to print it, and throws if a key is named `toString`.
+  if (Array.isArray(value)) return [];
+  if (!(schema instanceof ObjectSchema)) return {};
   const known: Record<string, unknown> = {};
   for (const [key, item] of Object.entries(value)) {
     if (Object.hasOwn(schema.fields, key)) known[key] = knownPart(schema.fields[key], item);
