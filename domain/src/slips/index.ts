@@ -1,1 +1,2 @@
-export {};
+export * from './occupants';
+export * from './slips';

@@ -1,4 +1,12 @@
-import { farmDay, farmInstant, farmTime, readTypedTime, type Day } from '@aquafarm/domain';
+import {
+  farmDay,
+  farmInstant,
+  farmTime,
+  readTypedTime,
+  startOfFarmDay,
+  type Day,
+  type Instant,
+} from '@aquafarm/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,19 +35,43 @@ export function DayField({ name, future, ...frame }: FieldProps & { future?: boo
 /** No schema takes it for an instant. */
 const UNREADABLE = '?';
 
+/** Its value is the instant at which a farm day starts. Back on the day it opened with, it has that instant again. */
+export function DayStartField({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
+  const tz = useZone();
+  const [{ value, onChange }, error] = useField(name);
+  const [first] = useState<Instant>(value);
+  const choose = (day: Day | null): void =>
+    onChange(!day || day === farmDay(first, tz) ? first : startOfFarmDay(day, tz));
+  return (
+    <Field label={t('common.date')} error={error}>
+      <DayPicker label={t('common.date')} value={farmDay(value, tz)} onChange={choose} error={error} />
+    </Field>
+  );
+}
+
+interface MomentFieldProps {
+  name: string;
+  onDayChange?(day: Day, before: Day): void;
+}
+
 /** A date and a time on the farm's clock. Its value is an instant, and the form must give it one to start with. */
-export function MomentField({ name }: { name: string }): ReactElement {
+export function MomentField({ name, onDayChange }: MomentFieldProps): ReactElement {
   const { t } = useTranslation();
   const tz = useZone();
   const [{ value, onChange, ref }, error] = useField(name);
+  const [first] = useState<Instant>(value);
   const [typed, setTyped] = useState<{ day: Day; time: string; value: string } | null>(null);
   const { day, time } = typed && typed.value === value ? typed : { day: farmDay(value, tz), time: farmTime(value, tz) };
 
   const set = (newDay: Day, newTime: string): void => {
     const clock = readTypedTime(newTime);
-    const instant = clock ? farmInstant(newDay, clock, tz) : UNREADABLE;
+    // The seconds that the field does not show decide the order of events, so they are kept.
+    const isAsItWas = newDay === farmDay(first, tz) && clock === farmTime(first, tz);
+    const instant = isAsItWas ? first : clock ? farmInstant(newDay, clock, tz) : UNREADABLE;
     setTyped({ day: newDay, time: newTime, value: instant });
     onChange(instant);
+    if (newDay !== day) onDayChange?.(newDay, day);
   };
 
   return (

@@ -9,6 +9,8 @@ import { useEventQuery } from '../store/eventApi';
 
 /** What an event form starts from. */
 export interface EventDraft<Type extends EventType> {
+  /** The id that the entry will have. */
+  clientId: string;
   /** The values to show: those of the record being mended, or of the event being corrected. */
   start?: Happening<Type>;
   /** The reason given so far for a correction. */
@@ -36,6 +38,7 @@ export function WithEventDraft<Type extends EventType>({ params = {}, children }
 
   const show = (original?: LedgerEvent): ReactNode =>
     children({
+      clientId,
       start: (record?.body ?? original) as Happening<Type> | undefined,
       reason: record?.body.reason,
       original: original as LedgerEvent<Type> | undefined,

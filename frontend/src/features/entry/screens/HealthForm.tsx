@@ -1,0 +1,156 @@
+import {
+  HEALTH_KINDS,
+  farmDay,
+  fields,
+  healthSchema,
+  parse,
+  releaseDayOf,
+  type Batch,
+  type Day,
+  type Payloads,
+} from '@aquafarm/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { InferType } from 'yup';
+import { Notice } from '@/components';
+import { DayField, Field, NumberField, Pair, PillField, TextField, TickCard, useField } from '@/components/forms';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { BatchFrame } from '../components/BatchFrame';
+import { useEntryScope } from '../components/entryScreen';
+import type { FormEvent } from '../entries';
+import { batchesIn, useBatchForm } from '../hooks/useBatchForm';
+import { ENTRY_FIELDS, fieldOf } from '../hooks/useEntryForm';
+import { coTreated, unitMates, type Companion } from '../sharedTreatment';
+import { distinct } from '../suggestions';
+
+const MOST_BATCHES = 500;
+const schema = healthSchema.shape({
+  ...ENTRY_FIELDS,
+  left_out: fields.list(fields.id().required(), MOST_BATCHES),
+  // A medicine's period has no default: a 0 that nobody chose would let treated fish go.
+  withdrawal_days: fieldOf(healthSchema, 'withdrawal_days').when('kind', ([kind], days) =>
+    kind === 'quarantine' ? days.default(0) : days,
+  ),
+});
+
+/** Every companion is ticked until the user leaves it out. */
+function Companions({ label, companions }: { label: string; companions: Companion[] }): ReactElement {
+  const [{ value, onChange }] = useField('left_out');
+  const leftOut: string[] = value;
+  return (
+    <Field label={label}>
+      <View className="gap-2">
+        {companions.map(({ batch: { id, code, state } }) => (
+          <TickCard
+            key={id}
+            role="checkbox"
+            label={code}
+            detail={state.species}
+            checked={!leftOut.includes(id)}
+            onPress={() => onChange(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id])}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+function useReleaseText(record: Payloads['health'] | null): string | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!record) return undefined;
+  const release = releaseDayOf(record);
+  if (!release) return t('entry.health.openHold');
+  return release > record.start ? t('entry.health.release', { day: format.day(release) }) : t('entry.health.noHold');
+}
+
+export function HealthForm(): ReactElement {
+  const { t } = useTranslation();
+  const { draft, farm, params } = useEntryScope<'health'>();
+  const { original } = draft;
+  const today = farmDay(useNow(), farm.farm.tz);
+  const entry = useBatchForm(schema, {
+    kind: HEALTH_KINDS.find((kind) => kind === params.kind) ?? 'treatment',
+    product: '',
+    dose: '',
+    start: today,
+    end: null,
+    withdrawal_days: null,
+    left_out: [],
+  });
+  const { form, typed, valid, batch, at } = entry;
+  const isQuarantine = typed.kind === 'quarantine';
+  const mates = batch && !draft.start ? unitMates(farm, batch, at, typed.start) : [];
+  const companions = original && !params.recordId ? coTreated(farm, original) : mates;
+  const headline = useReleaseText(valid && parse(healthSchema, valid));
+
+  const toEvents = (values: InferType<typeof schema>, own: Batch): FormEvent[] =>
+    [{ batch: own }, ...companions.filter((other) => !values.left_out.includes(other.batch.id))].map(
+      ({ batch: { id }, original: replaced }: Companion) => ({
+        type: 'health',
+        batch_id: id,
+        at: values.at,
+        payload: parse(healthSchema, values),
+        original: replaced,
+      }),
+    );
+
+  const followDate = (day: Day, before: Day): void => {
+    if (!draft.start && typed.start === before) form.setValue('start', day, { shouldDirty: true });
+  };
+  const endToday = (): void => {
+    form.setValue('end', today, { shouldDirty: true });
+    if (!form.getValues('reason' as never)) form.setValue('reason' as never, t('entry.health.ended') as never);
+  };
+  const isOpen = original && !releaseDayOf(original.payload) && !typed.end;
+
+  return (
+    <BatchFrame
+      entry={entry}
+      toEvents={toEvents}
+      headline={headline}
+      onDayChange={followDate}
+      top={
+        isOpen && (
+          <Notice
+            tone="warning"
+            text={t('entry.health.stillOpen')}
+            action={{ label: t('entry.health.endToday'), onPress: endToday }}
+          />
+        )
+      }
+    >
+      <PillField
+        name="kind"
+        label={t('entry.health.kind')}
+        options={HEALTH_KINDS.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
+      />
+      {(!isQuarantine || Boolean(typed.product || typed.dose)) && (
+        <>
+          <TextField
+            name="product"
+            label={t('entry.health.product')}
+            suggestions={distinct(batchesIn(farm).flatMap(({ health }) => health.map((record) => record.product)))}
+          />
+          <TextField name="dose" label={t('entry.health.dose')} optional />
+        </>
+      )}
+      <Pair>
+        <DayField name="start" label={t('entry.health.start')} future />
+        <DayField name="end" label={t('entry.health.end')} future optional />
+      </Pair>
+      <NumberField
+        name="withdrawal_days"
+        label={t('entry.health.withdrawal')}
+        hint={t(isQuarantine ? 'entry.health.afterEnd' : 'entry.health.withdrawalHint')}
+        meaning="count"
+        optional={isQuarantine}
+      />
+      {companions.length > 0 && (
+        <Companions label={t(original ? 'entry.health.alsoCorrect' : 'entry.health.shared')} companions={companions} />
+      )}
+    </BatchFrame>
+  );
+}
