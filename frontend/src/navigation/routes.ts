@@ -1,4 +1,4 @@
-import type { Ability, Day, HealthKind } from '@aquafarm/domain';
+import type { Ability, Day, HealthKind, Instant } from '@aquafarm/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
@@ -44,7 +44,8 @@ export type StackParams = {
   TransferForm: EventFormParams | undefined;
   GradingForm: { batchId: string };
   HarvestForm: EventFormParams | undefined;
-  RecountForm: EventFormParams | undefined;
+  /** `at` and `count` start a recount that is to clear a refusal. */
+  RecountForm: (EventFormParams & { at?: Instant; count?: string }) | undefined;
   HealthForm: (EventFormParams & { kind?: HealthKind }) | undefined;
   FeedingForm: EventFormParams | undefined;
   FeedLot: { feedLotId: string };

@@ -7,7 +7,7 @@ import type { StackParams } from '@/navigation/routes';
 import { newId } from '@/services/ids';
 import { useFarm } from '@/store/hooks';
 
-type Params = NonNullable<StackParams['HealthForm']> & { at?: string; count?: string };
+type Params = NonNullable<StackParams['HealthForm'] & StackParams['RecountForm']>;
 
 interface EntryScope<Type extends EventType> {
   params: Params;

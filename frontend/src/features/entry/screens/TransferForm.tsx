@@ -71,7 +71,7 @@ function Fields({ joined }: { joined?: Batch }): ReactElement {
       {isPart && <NumberField name="count" label={t('entry.transfer.count')} meaning="count" />}
       <UnitField name="target_unit_id" label={t('entry.transfer.to')} at={at} />
       {batch && <MixChoice name="into" destination={destination} />}
-      {(isPart || destination.target || Number.isNaN(typed.avg_weight_g)) && (
+      {(isPart || destination.target || entry.form.formState.errors.avg_weight_g) && (
         <NumberField
           name="avg_weight_g"
           label={t('entry.transfer.weight')}
