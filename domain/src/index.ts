@@ -3,6 +3,7 @@ export * from './days';
 export * from './device';
 export * from './farms/schemas';
 export * from './feed';
+export * from './history';
 export * from './holds/holds';
 export * from './indices';
 export * as fields from './input/fields';

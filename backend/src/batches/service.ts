@@ -1,39 +1,27 @@
 import {
   Refusal,
-  foldText,
   isStocked,
   notFound,
   viewBatch,
   type Ability,
   type Batch,
-  type BatchStatus,
   type BatchView,
   type Indices,
   type Instant,
-  type Page,
   type Period,
+  type PastBatch,
   type User,
 } from '@aquafarm/domain';
 import type { Context } from '../context';
 import { inSnapshot } from '../db/helpers';
 import type { Db } from '../db/schema';
-import { accessToFarm, accessToRow, type Access } from '../farms/access';
+import { accessToRow, type Access } from '../farms/access';
 import { lockFarm } from '../farms/farmWrite';
 import { UnitLookup } from '../farms/units';
-import type { PageQuery } from '../http/input';
-import { readCursor, toPage } from '../http/paging';
 import { LedgerStore } from './ledgerStore';
 import { getBatch, stateAt } from './queries';
 import { batchIndices } from './report';
-import { batchOfRow } from './rows';
-
-export interface BatchFilter extends PageQuery {
-  farm_id: string;
-  status?: BatchStatus;
-  species?: string;
-  /** Part of the code or the species. */
-  search?: string;
-}
+import { pastBatchAt } from './past';
 
 /** Checks access to a batch, then runs reads that all see the same moment. */
 export function readBatch<Result>(
@@ -69,30 +57,12 @@ export function showBatch(context: Context, user: User, id: string, asOf?: Insta
   });
 }
 
-export async function listBatches({ db, now }: Context, user: User, filter: BatchFilter): Promise<Page<BatchView>> {
-  const { tz } = await accessToFarm(db, user, filter.farm_id, 'see_records');
-  let query = db.selectFrom('batches').select(['record', 'created_rev']).where('farm_id', '=', filter.farm_id);
-  query = filter.status ? query.where('status', '=', filter.status) : query.where('status', '!=', 'removed');
-  if (filter.species) query = query.where('species_key', '=', foldText(filter.species));
-  if (filter.search) {
-    const part = foldText(filter.search);
-    query = query.where(({ eb, fn, val, or }) =>
-      or(
-        (['code_key', 'species_key'] as const).map((key) =>
-          eb(fn('replace', [key, val(part), val('')]), '!=', eb.ref(key)),
-        ),
-      ),
-    );
-  }
-  const [before] = readCursor(filter.cursor, [0]) ?? [];
-  if (before) query = query.where('created_rev', '<', before);
-  const rows = await query
-    .orderBy('created_rev', 'desc')
-    .limit(filter.limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, filter.limit, (row) => [row.created_rev]);
-  const at = now();
-  return { items: items.map((row) => ({ ...viewBatch(batchOfRow(row), at, tz), farm_id: filter.farm_id })), next };
+export function showPast(context: Context, user: User, id: string, asOf: Instant): Promise<PastBatch> {
+  return readBatch(context, user, id, 'see_records', async (db, batch, { tz }) => {
+    const past = await pastBatchAt(db, batch, asOf, tz);
+    if (!past) throw notBegun(batch);
+    return past;
+  });
 }
 
 export async function setClosed(

@@ -23,6 +23,8 @@ import { viewOfRow } from './rows';
 import type { EventRow } from './tables';
 
 export interface TimelineFilter extends PageQuery {
+  /** A `next` given earlier: the page ends where that one did, so that one stretch can be read again. */
+  until?: string;
   deleted?: boolean;
   types?: EventType[];
 }
@@ -39,11 +41,13 @@ const newestFirst = (a: Found, b: Found): number => comparePlaces(b, a) || b.rev
 /** The rows that may be on the page, with the number that a page needs from each index. */
 function candidates(
   db: Db,
-  { cursor, deleted, types, limit }: TimelineFilter,
+  { cursor, until, deleted, types, limit }: TimelineFilter,
 ): SelectQueryBuilder<Tables, 'events', EventRow> {
   let query = db.selectFrom('events').selectAll();
   const after = readCursor(cursor, ['at', 0, 0]);
   if (after) query = query.where(sql<boolean>`(at, seq, rev) < (${sql.join(after)})`);
+  const last = readCursor(until, ['at', 0, 0]);
+  if (last) query = query.where(sql<boolean>`(at, seq, rev) >= (${sql.join(last)})`);
   if (!deleted) query = query.where('deleted_at', 'is', null);
   if (types) query = query.where('type', 'in', types);
   return query

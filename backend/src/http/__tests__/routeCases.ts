@@ -152,6 +152,7 @@ const EVENTS: RouteCase[] = [
         withdrawal_days: 1,
       }),
   ],
+  ['GET /events/:id', POND_SIDE, async (w) => ({ id: await newDeath(w) })],
   ['DELETE /events/:id', MANAGERS, async (w) => ({ id: await newDeath(w), query: { reason: 'Twice' } })],
   ['POST /event-deletions', MANAGERS, async (w) => ({ body: { event_id: await newDeath(w), reason: 'Twice' } })],
   [
@@ -173,14 +174,15 @@ const BATCHES: RouteCase[] = [
   [
     'GET /batches',
     POND_SIDE,
-    (w) => ({ query: { ...farmList(w).query, status: 'active', species: 'Tilapia', search: 'T' } }),
+    (w) => ({ query: { ...farmList(w).query, status: 'active', species: 'Tilapia', search: 'T', empty: false } }),
   ],
   ['GET /batches/:id', POND_SIDE, (w) => ({ id: w.parent, query: { as_of: ago(10) } })],
   [
     'GET /batches/:id/timeline',
     POND_SIDE,
-    (w) => ({ id: w.child, query: { ...PAGE, deleted: true, types: 'transfer,health' } }),
+    (w) => ({ id: w.child, query: { ...PAGE, until: '', deleted: true, types: 'transfer,health' } }),
   ],
+  ['GET /batches/:id/past', POND_SIDE, (w) => ({ id: w.parent, query: { as_of: ago(10) } })],
   ['GET /batches/:id/book', POND_SIDE, (w) => ({ id: w.parent, query: { from: ago(50) } })],
   ['GET /batches/:id/lineage', POND_SIDE, (w) => ({ id: w.child })],
   ['GET /batches/:id/growth', POND_SIDE, (w) => ({ id: w.child })],

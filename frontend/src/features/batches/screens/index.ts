@@ -1,3 +1,8 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { BatchDetailScreen } from './BatchDetailScreen';
+import { BatchesScreen } from './BatchesScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = {
+  Batches: BatchesScreen,
+  BatchDetail: BatchDetailScreen,
+};

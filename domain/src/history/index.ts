@@ -1,0 +1,4 @@
+export * from './breaches';
+export * from './past';
+export * from './summary';
+export * from './versions';
