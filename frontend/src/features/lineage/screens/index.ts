@@ -1,3 +1,4 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { RecallScreen } from './RecallScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = { Recall: RecallScreen };

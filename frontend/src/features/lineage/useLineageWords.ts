@@ -1,0 +1,44 @@
+import type { BatchView, HealthRecord, Hold, Stocking } from '@aquafarm/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useFarm } from '@/store/hooks';
+
+interface LineageWords {
+  fish(count: number): string;
+  unit(id: string | null | undefined): string;
+  record(record: HealthRecord): string;
+  /** Empty for a record that holds the fish for no day. */
+  release(record: HealthRecord): string;
+  hold(hold: Hold): string;
+  stocking(stocking: Stocking, code?: string): string;
+  whereabouts(batch: Pick<BatchView, 'count_current' | 'unit_id' | 'status'>): string;
+}
+
+/** The phrases that the picture, the growth list and the recall share. */
+export function useLineageWords(): LineageWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { units } = useFarm();
+  const fish: LineageWords['fish'] = (count) => t('common.fish', { count });
+  const unit: LineageWords['unit'] = (id) => units[id ?? '']?.name ?? t('common.unit');
+  return {
+    fish,
+    unit,
+    record: ({ kind, product }) => [t(`common.eventType.${kind}`), product].filter(Boolean).join(' · '),
+    release: ({ start, release }) => {
+      if (release === start) return '';
+      return release ? t('lineage.heldUntil', { day: format.day(release) }) : t('lineage.heldOpen');
+    },
+    hold: ({ allowed_on }) =>
+      allowed_on ? t('common.hold.badge', { day: format.day(allowed_on) }) : t('common.hold.badgeOpen'),
+    stocking: ({ at, seed_lot }, code) =>
+      [t('lineage.stockedAs', { code, day: format.dayOf(at) }), seed_lot && t('lineage.seedLot', { lot: seed_lot })]
+        .filter(Boolean)
+        .join(' · '),
+    whereabouts: ({ count_current, unit_id, status }) => {
+      if (count_current === 0) return t('lineage.noFishLeft');
+      const place = { fish: fish(count_current), unit: unit(unit_id) };
+      return t(status === 'closed' ? 'lineage.closedWith' : 'lineage.fishIn', place);
+    },
+  };
+}
