@@ -1,12 +1,15 @@
 import type { Profile } from '../accounts/permissions';
+import type { Instant } from '../days';
 import type { Farm, Unit } from '../farms/schemas';
 import type { FeedLot, FeedTable } from '../feed';
 import { sameText } from '../input/text';
-import { bookAtEnd, reaches, withLine, type Book } from '../ledger/book';
+import { isStocked, type Batch } from '../ledger/batch';
+import { bookAtEnd, reaches, stateBefore, withLine, type Book } from '../ledger/book';
 import { batchesOf, type LedgerEvent } from '../ledger/events';
 import type { Verdict } from '../ledger/judge';
+import { isBefore, placeOf } from '../ledger/place';
 import type { LedgerSource } from '../ledger/source';
-import type { FarmChanges, SharedBook } from './wire';
+import { emptiedLately, type FarmChanges, type SharedBook } from './wire';
 
 export type ById<Item> = Record<string, Item>;
 
@@ -21,6 +24,8 @@ export interface FarmCopy {
   feed_lots: ById<FeedLot>;
   feed_tables: ById<FeedTable>;
   books: ById<SharedBook>;
+  /** The last event that the server is known to have taken. A server that lacks it was restored from a backup. */
+  witness?: Pick<LedgerEvent, 'id' | 'entered_at'>;
 }
 
 function withRows<Row extends { id: string }>(known: ById<Row> = {}, changed: Row[]): ById<Row> {
@@ -33,17 +38,53 @@ export function withBooks(known: ById<SharedBook> = {}, books: SharedBook[]): By
   return fresh.length ? { ...known, ...Object.fromEntries(fresh.map((book) => [book.batch.id, book])) } : known;
 }
 
+/** The known object where nothing in it changed, so that screens need not be drawn again. */
+function unlessSame<Value>(known: Value | undefined, fresh: Value): Value {
+  return JSON.stringify(known) === JSON.stringify(fresh) ? (known as Value) : fresh;
+}
+
+function latestEntered(known: FarmCopy['witness'], books: SharedBook[]): FarmCopy['witness'] {
+  return books
+    .flatMap((book) => book.lines)
+    .reduce(
+      (latest, { id, entered_at }) => (latest && latest.entered_at >= entered_at ? latest : { id, entered_at }),
+      known,
+    );
+}
+
+/** The very same copy if the answer has no news. */
 export function withChanges(copy: FarmCopy | null, changes: FarmChanges): FarmCopy {
   const known = changes.reset ? null : copy;
+  const farm = unlessSame(known?.farm, changes.farm);
+  if (known?.rev === changes.rev && known.profile === changes.profile && known.farm === farm) return known;
+  const people = { ...known?.people, ...Object.fromEntries(changes.people.map(({ id, email }) => [id, email])) };
   return {
     rev: changes.rev,
-    farm: changes.farm,
+    farm,
     profile: changes.profile,
-    people: { ...known?.people, ...Object.fromEntries(changes.people.map(({ id, email }) => [id, email])) },
+    people: unlessSame(known?.people, people),
     units: withRows(known?.units, changes.units),
     feed_lots: withRows(known?.feed_lots, changes.feed_lots),
     feed_tables: withRows(known?.feed_tables, changes.feed_tables),
     books: withBooks(known?.books, changes.books),
+    witness: latestEntered(known?.witness, changes.books),
+  };
+}
+
+/** Whether a phone keeps this batch for use with no signal. */
+export function isCurrent(batch: Batch, now: Instant): boolean {
+  return isStocked(batch) || (!batch.removed && (batch.state.emptied_at ?? '') > emptiedLately(now));
+}
+
+/** The book with its lines ahead of `from` summed into its opening. */
+export function shortenBook(book: SharedBook, from: Instant, tz: string): SharedBook {
+  const last = book.lines.findLast((line) => line.type !== 'feeding' && line.at < from);
+  const state = last && stateBefore(book, { at: last.at, seq: last.seq + 1 }, tz);
+  if (!state) return book;
+  return {
+    ...book,
+    opening: { place: placeOf(last), state },
+    lines: book.lines.filter((line) => isBefore(last, line)),
   };
 }
 

@@ -1,85 +1,72 @@
-import { feedLotsAfter } from '../feed/onDevice';
-import { batchStartedBy, batchesOf, toLedgerEvent, type LedgerEvent } from '../ledger/events';
-import { eventsOf, type Change } from '../ledger/guards';
-import { OutOfReach, judge, type Verdict } from '../ledger/judge';
-import { runNow } from '../ledger/source';
-import { Refusal, type RefusalBody } from '../refusal';
-import { booksAfter, sourceOfBooks, type FarmCopy } from './copy';
+import type { FarmCopy } from './copy';
 import { recordId, type OutboxRecord } from './records';
+import { effectOf, lineOf, type Misfit } from './trial';
 
-/** The phone's own judgement of a record. The server has the last word. */
-export type Trial =
-  | { outcome: 'fits'; after: FarmCopy; verdict?: Verdict }
-  | { outcome: 'refused'; refusal: RefusalBody }
-  /** It names a batch, or a time, that the phone's copy does not cover. */
-  | { outcome: 'unknown' };
-
-/** Pending events stand behind all that the server has numbered. */
-const FIRST_PENDING_SEQ = 2 ** 50;
-
-function lineOf(copy: FarmCopy, event: Pick<LedgerEvent, 'id' | 'batch_id'>): LedgerEvent | undefined {
-  return copy.books[event.batch_id]?.lines.findLast((line) => line.id === event.id);
+/** The server's copy with records on top. Red records count for nothing. */
+export interface Layers {
+  records: OutboxRecord[];
+  farm: FarmCopy;
+  /** By id, the records that are not red and yet could not be counted. */
+  misfits: ReadonlyMap<string, Misfit>;
 }
 
-/** The change that a record makes to the ledger, if it makes one. */
-export function changeOf(copy: FarmCopy, record: OutboxRecord, user_id: string): Change | undefined {
-  if (record.path !== '/events' && record.path !== '/event-deletions') return undefined;
-  const remove = record.original && (lineOf(copy, record.original) ?? record.original);
-  if (record.path === '/event-deletions') return { remove };
-  const entering = { user_id, now: record.entered_at, seq: FIRST_PENDING_SEQ + record.order };
-  const add = { ...toLedgerEvent(record.body, entering, remove), pending: record.stored_rev === undefined };
-  return { add, remove };
-}
-
-function isCovered(copy: FarmCopy, change: Change): boolean {
-  const started = change.add && batchStartedBy(change.add);
-  const hasBatches = eventsOf(change).every((event) =>
-    batchesOf(event).every((id) => id === started || copy.books[id]),
-  );
-  return hasBatches && (!change.remove || change.remove.type === 'health' || lineOf(copy, change.remove) !== undefined);
-}
-
-function judgeOnCopy(copy: FarmCopy, record: OutboxRecord, userId: string): Trial {
-  const change = changeOf(copy, record, userId);
-  if (!change) return { outcome: 'fits', after: { ...copy, feed_lots: feedLotsAfter(copy, record) } };
-  if (!isCovered(copy, change)) return { outcome: 'unknown' };
-  const verdict = runNow(judge(sourceOfBooks(copy.books, copy.farm.tz), change, copy.profile, record.entered_at));
-  const books = { ...copy.books, ...booksAfter(copy.books, verdict) };
-  return { outcome: 'fits', verdict, after: { ...copy, books, feed_lots: feedLotsAfter(copy, record, change) } };
-}
-
-/** Judges a record with the server's own rules. */
-export function tryRecord(copy: FarmCopy, record: OutboxRecord, userId: string): Trial {
-  try {
-    return judgeOnCopy(copy, record, userId);
-  } catch (error) {
-    if (error instanceof Refusal) return { outcome: 'refused', refusal: error.body };
-    if (error instanceof OutOfReach) return { outcome: 'unknown' };
-    throw error;
-  }
-}
+const LAYERS_REMEMBERED = 4;
 
 /** Whether the server's copy has the record already, so that laying it on top would count it twice. */
 export function isInCopy(copy: FarmCopy, record: OutboxRecord): boolean {
-  const { stored_rev = Infinity } = record;
-  if (stored_rev <= copy.rev) return true;
-  if (record.path !== '/events' && record.path !== '/event-deletions') return false;
-  const { batch_id } = record.path === '/events' ? record.body : record.original;
-  return (
-    stored_rev <= (copy.books[batch_id]?.rev ?? 0) || lineOf(copy, { id: recordId(record), batch_id }) !== undefined
-  );
+  if (record.stored_rev !== undefined && record.stored_rev <= copy.rev) return true;
+  if (record.path !== '/events') return false;
+  return lineOf(copy, { id: recordId(record), batch_id: record.body.batch_id }) !== undefined;
 }
 
-/** The farm as the screens show it: the server's copy with the outbox on top. Red records count for nothing. */
-export function withRecords(
-  copy: FarmCopy,
-  records: OutboxRecord[],
-  userId: string,
-  onTopOf: FarmCopy = copy,
-): FarmCopy {
-  return records.reduce((farm, record) => {
-    if (record.refusal || isInCopy(copy, record)) return farm;
-    const trial = tryRecord(farm, record, userId);
-    return trial.outcome === 'fits' ? trial.after : farm;
-  }, onTopOf);
+function countsAlike(a: OutboxRecord, b: OutboxRecord | undefined): boolean {
+  return a.body === b?.body && a.order === b.order && a.refusal === b.refusal && a.stored_rev === b.stored_rev;
+}
+
+/** Lays outboxes over one copy. It goes on from an earlier result where it can, so a save costs one record's work. */
+export class Overlay {
+  private recent: Layers[] = [];
+
+  constructor(
+    readonly copy: FarmCopy,
+    readonly userId: string,
+  ) {}
+
+  lay(records: OutboxRecord[]): Layers {
+    const bare: Layers = { records: [], farm: this.copy, misfits: new Map() };
+    const below = this.recent
+      .filter((layers) => layers.records.every((record, n) => countsAlike(record, records[n])))
+      .reduce((most, layers) => (layers.records.length > most.records.length ? layers : most), bare);
+    const layers = below.records.length === records.length ? below : this.layRest(below, records);
+    this.recent = [layers, ...this.recent.filter((other) => other !== layers)].slice(0, LAYERS_REMEMBERED);
+    return layers;
+  }
+
+  private layRest(below: Layers, records: OutboxRecord[]): Layers {
+    const rest = records
+      .slice(below.records.length)
+      .filter((record) => !record.refusal && !isInCopy(this.copy, record));
+    if (!rest.length) return { ...below, records };
+    const farm = { ...below.farm, books: { ...below.farm.books } };
+    const misfits = new Map(below.misfits);
+    for (const record of rest) {
+      const misfit = this.layOne(farm, record);
+      if (misfit) misfits.set(recordId(record), misfit);
+    }
+    return { records, farm, misfits };
+  }
+
+  /** Changes `farm`, which is this run's own. */
+  private layOne(farm: FarmCopy, record: OutboxRecord): Misfit | undefined {
+    try {
+      const effect = effectOf(farm, record, this.userId);
+      if (effect.outcome !== 'fits') return effect;
+      Object.assign(farm.books, effect.books);
+      farm.feed_lots = effect.feed_lots;
+      return undefined;
+    } catch {
+      // A record damaged on disk must not keep the farm from opening. The server will say what is wrong with it.
+      return { outcome: 'unknown' };
+    }
+  }
 }

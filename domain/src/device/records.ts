@@ -17,10 +17,20 @@ export type OutboxRecord = Entry & {
   /** Records are sent in this order. */
   order: number;
   entered_at: Instant;
+  /** A call with it went out and no verdict came back. The server may have it, so its body must not change. */
+  sent?: boolean;
   /** The server's "no": the record is red. */
   refusal?: RefusalBody;
-  /** The server's "yes". The record is kept until the phone's copy has reached this revision. */
+  /** The server's "yes". The record counts until the phone's copy has reached this revision. */
   stored_rev?: number;
 };
 
 export const recordId = (record: Entry): string => record.body.client_id;
+
+/** The event that an entry corrects or deletes. */
+export const originalOf = (entry: Entry): LedgerEvent | undefined => ('original' in entry ? entry.original : undefined);
+
+/** Whether the server surely does not have the record, so that the phone may still change or drop it. */
+export const isOnlyHere = (record: OutboxRecord): boolean => !record.sent && record.stored_rev === undefined;
+
+export const sameBody = (a: Entry, b: Entry): boolean => JSON.stringify(a.body) === JSON.stringify(b.body);

@@ -9,7 +9,10 @@ import type { RefusalBody } from '../refusal';
 /** How much of each ledger a phone is sent unasked. */
 export const RECENT_LINES = 75;
 export const RECENT_FEEDINGS = 21;
+export const MAX_BOOKS_PER_ANSWER = 40;
 export const MAX_SYNC_RECORDS = 1000;
+/** The server takes 2 MiB, which leaves room for the list around the records. */
+export const MAX_SYNC_BYTES = 2_000_000;
 
 /** A phone keeps the batches that have fish, and those emptied since this instant. */
 export function emptiedLately(now: Instant): Instant {
@@ -24,12 +27,26 @@ export interface SharedBook extends Book {
   codes: Record<string, string>;
 }
 
+/** The query of `GET /farms/:id/changes`: what the phone has. */
+export interface ChangesQuery {
+  since: number;
+  /** The `head` at which a first copy began. Batches that had ended long before it are left out. */
+  first?: number;
+  /** About how many books to send. */
+  limit?: number;
+  /** The profile that the copy was made for. */
+  profile?: Profile;
+  /** The id and `entered_at` of the copy's witness. */
+  witness?: string;
+  witness_at?: Instant;
+}
+
 /** The answer of `GET /farms/:id/changes`. Each list holds what changed behind the revision asked for. */
 export interface FarmChanges {
   rev: number;
   /** The farm's latest revision. While `rev` is lower, ask again at once. */
   head: number;
-  /** The server went back to an earlier state: drop the copy and take this in its place. */
+  /** The server went back to an earlier state, or the profile sees other things: drop the copy and take this in its place. */
   reset: boolean;
   farm: Farm;
   profile: Profile;

@@ -21,7 +21,8 @@ export type Send = <Answer>(call: Call) => Promise<Answer>;
 export function toFailure(error: unknown): Failure {
   if (error instanceof Refusal) return error.body;
   const { code, message } = (error ?? {}) as Partial<Failure>;
-  return code ? (error as Failure) : { code: 'internal', message: message ?? '' };
+  // The platform's own errors have codes too.
+  return code && !(error instanceof Error) ? (error as Failure) : { code: 'internal', message: message ?? '' };
 }
 
 export function createSend(server: string, token?: string): Send {
@@ -30,6 +31,7 @@ export function createSend(server: string, token?: string): Send {
     const request = { baseURL: server, url, method, params, data: body, headers, timeout: TIMEOUT_MS };
     const response = await axios.request({ ...request, validateStatus: null }).catch(() => undefined);
     if (response && response.status < 300 && typeof response.data === 'object') return response.data;
+    if (response?.status === 413) throw { code: 'too_large', message: `Too large for ${server}.` };
     // An answer that is not ours comes from a proxy or a Wi-Fi sign-in page. Its 401 must not sign anyone out.
     throw response?.data?.error?.code
       ? response.data.error

@@ -3,67 +3,86 @@ import NetInfo from '@react-native-community/netinfo';
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { now } from '@/services/clock';
+import type { Failure } from '@/services/http';
+import type { AppStore } from '@/store';
 import { api, sendAsUser } from '@/store/api';
 import { useAppStore } from '@/store/hooks';
 import { FarmDevice } from '../device/farmDevice';
+import { outboxShelf } from '../device/outbox';
+import { Pacer } from '../device/pacing';
+import { keepPage } from '../keepPage';
+import { watchOtherTabs } from '../otherTabs';
 import { NO_DEVICE, deviceChanged } from '../store/deviceState';
 
-const POLL_MS = 5000;
+interface Owner {
+  userId: string;
+  farmId: string;
+}
 
-const DeviceContext = createContext<FarmDevice | null>(null);
+const NOT_SIGNED_IN: Failure = { code: 'unauthorized', message: 'Sign in first.' };
+
+/** Null where no farm is open. */
+export const DeviceContext = createContext<FarmDevice | null>(null);
 
 export function useDevice(): FarmDevice {
   return useContext(DeviceContext) as FarmDevice;
 }
 
+function createDevice(store: AppStore, { userId, farmId }: Owner): FarmDevice {
+  const isSignedIn = (): boolean => store.getState().session.account?.user.id === userId;
+  return new FarmDevice({
+    store: AsyncStorage,
+    // The token may be renewed, but one user's records never go with another's.
+    send: (call) => (isSignedIn() ? sendAsUser(store)(call) : Promise.reject(NOT_SIGNED_IN)),
+    server: store.getState().session.server,
+    userId,
+    farmId,
+    now,
+    onChange(state) {
+      const { session, device: before } = store.getState();
+      if (session.farmId !== farmId || !isSignedIn()) return;
+      store.dispatch(deviceChanged(state));
+      const isNews = before.farm?.rev !== state.farm?.rev || (before.failure && !state.failure);
+      if (before.farm && isNews) store.dispatch(api.util.invalidateTags(['Farm']));
+    },
+  });
+}
+
+/** Runs rounds by the clock, and at once on each sign that one may go through. It returns how to stop. */
+function keepInStep(device: FarmDevice, server: string, { userId, farmId }: Owner): () => void {
+  const pacer = new Pacer(() => device.sync().then(() => !device.state.failure));
+  // Left to itself, NetInfo tests the network against an outside host. The rounds are the test.
+  NetInfo.configure({ reachabilityUrl: `${server}/health`, reachabilityShouldRun: () => false });
+  const stopWatchingNetwork = NetInfo.addEventListener(() => pacer.wake());
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && pacer.wake());
+  const stopWatchingTabs = watchOtherTabs(outboxShelf(AsyncStorage, userId, farmId).prefix, () => {
+    void device.rereadOutbox().then(() => device.sync());
+  });
+  pacer.wake();
+  return () => {
+    stopWatchingNetwork();
+    appState.remove();
+    stopWatchingTabs();
+    pacer.stop();
+  };
+}
+
 /** Opens one farm on this device and keeps it in step. Give it a `key` that changes with the user or the farm. */
-export function DeviceProvider({
-  userId,
-  farmId,
-  children,
-}: {
-  userId: string;
-  farmId: string;
-  children: ReactNode;
-}): ReactElement {
+export function DeviceProvider({ userId, farmId, children }: Owner & { children: ReactNode }): ReactElement {
   const store = useAppStore();
-  const [device] = useState(
-    () =>
-      new FarmDevice({
-        store: AsyncStorage,
-        send: sendAsUser(store),
-        userId,
-        farmId,
-        now,
-        onChange(state) {
-          const { session, device: before } = store.getState();
-          if (session.farmId !== farmId || session.account?.user.id !== userId) return;
-          store.dispatch(deviceChanged(state));
-          const isNews = before.farm?.rev !== state.farm?.rev || (before.failure && !state.failure);
-          if (before.farm && isNews) store.dispatch(api.util.invalidateTags(['Farm']));
-        },
-      }),
-  );
+  const [device] = useState(() => createDevice(store, { userId, farmId }));
 
   useEffect(() => {
-    const opened = device.open();
-    const sync = (): void => void opened.then(() => device.sync());
-    NetInfo.configure({
-      reachabilityUrl: `${store.getState().session.server}/health`,
-      reachabilityShouldRun: () => false,
-    });
-    const stopWatchingNetwork = NetInfo.addEventListener(sync);
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && sync());
-    const timer = setInterval(sync, POLL_MS);
-    sync();
+    void device.open();
+    const stop = keepInStep(device, store.getState().session.server, { userId, farmId });
+    keepPage();
     return () => {
-      stopWatchingNetwork();
-      appState.remove();
-      clearInterval(timer);
+      stop();
+      void device.close();
       store.dispatch(deviceChanged(NO_DEVICE));
       store.dispatch(api.util.resetApiState());
     };
-  }, [device, store]);
+  }, [device, store, userId, farmId]);
 
   return <DeviceContext.Provider value={device}>{children}</DeviceContext.Provider>;
 }

@@ -1,119 +1,142 @@
 import {
-  MAX_SYNC_RECORDS,
+  Overlay,
   isInCopy,
+  originalOf,
+  planEntries,
   recordId,
-  tryRecord,
+  requeue,
+  tryEntries,
   withBooks,
-  withChanges,
-  withRecords,
+  type ById,
   type Entry,
-  type FarmChanges,
   type FarmCopy,
   type Instant,
-  type OutboxRecord,
   type SharedBook,
-  type SyncResult,
   type Trial,
 } from '@aquafarm/domain';
-import { toFailure, type Failure, type Send } from '@/services/http';
-import type { KeyValueStore } from '@/services/storage';
+import { toFailure, type Failure, type Send } from '../../../services/http';
 import { CopyShelf } from './copyShelf';
 import { Outbox } from './outbox';
+import { Puller, type Pulled } from './puller';
+import { Sender } from './sender';
+import type { DeviceSetup, DeviceState, Entered } from './types';
+
+export type { DeviceState, Entered };
 
 /** How long a form waits for the server's verdict before it leaves the entry pending. */
 const VERDICT_WAIT_MS = 2000;
+/** Far above any real entry. Android cannot read a value of 2 MB back, nor the others read with it. */
+const MAX_ENTRY_CHARS = 200_000;
 
-export interface DeviceState {
-  /** The server's copy with the outbox on top; null until the farm has been loaded once. */
-  farm: FarmCopy | null;
-  records: OutboxRecord[];
-  syncedAt: Instant | null;
-  /** Why the last round failed; null if it went through. */
-  failure: Failure | null;
-}
+const CLOSED: Failure = { code: 'unreachable', message: 'The farm is not open on this device.' };
+const TOO_LARGE: Failure = { code: 'too_large', message: 'The entry is too large.' };
 
-export interface DeviceSetup {
-  store: KeyValueStore;
-  send: Send;
-  userId: string;
-  farmId: string;
-  now(): Instant;
-  onChange(state: DeviceState): void;
-}
-
-/** What came of an entry. A refused one is not kept, unless it was a red record already. */
-export type Entered = { status: 'stored' | 'pending' } | { status: 'refused'; refusal: Failure; index: number };
+const minuteOf = (at: Instant | null): string | undefined => at?.slice(0, 16);
 
 /** One farm on this device: its copy, its outbox, and the rounds that bring both in step with the server. */
 export class FarmDevice {
-  private readonly outbox: Outbox;
+  state: DeviceState = { farm: null, records: [], syncedAt: null, failure: null };
   private readonly shelf: CopyShelf;
+  private readonly outbox: Outbox;
+  private readonly sender: Sender;
+  private readonly puller: Puller;
   private copy: FarmCopy | null = null;
-  private state: DeviceState = { farm: null, records: [], syncedAt: null, failure: null };
-  private shownCopy: FarmCopy | null = null;
+  /** Books fetched on demand. They can be of any size, so they stay off the disk. */
+  private fetched: ById<SharedBook> = {};
+  private overlay: Overlay | null = null;
+  private isOpen = false;
+  private isOutboxStale = true;
   private round: Promise<void> = Promise.resolve();
   private nextRound: Promise<void> | null = null;
 
+  private readonly send: Send = (call) => (this.isOpen ? this.setup.send(call) : Promise.reject(CLOSED));
+
   constructor(private readonly setup: DeviceSetup) {
-    this.outbox = new Outbox(setup.store, setup.userId, setup.farmId);
-    this.shelf = new CopyShelf(setup.store, setup.userId, setup.farmId);
+    this.shelf = new CopyShelf(setup);
+    this.outbox = new Outbox(setup, [() => this.shelf.shorten(), () => this.shelf.evict()]);
+    this.sender = new Sender(this.outbox, this.send, setup.farmId, () => this.publish());
+    this.puller = new Puller(this.send, setup.farmId);
   }
 
-  async open(): Promise<void> {
-    const [saved] = await Promise.all([this.shelf.load(), this.outbox.load()]);
-    this.copy = saved?.copy ?? null;
-    this.publish({ syncedAt: saved?.syncedAt ?? null });
+  /** Shows what is on disk. It needs no signal, and never rejects. */
+  open(): Promise<void> {
+    this.isOpen = true;
+    return (this.round = this.round.then(async () => {
+      const [saved] = await Promise.all([this.shelf.load(), this.rereadOutbox()]);
+      if (saved) this.adopt(saved.copy);
+      this.publish({ syncedAt: saved?.syncedAt ?? null });
+    }));
+  }
+
+  /** Nothing more is sent, and once it resolves the copy is not written again. */
+  close(): Promise<void> {
+    this.isOpen = false;
+    return this.shelf.close();
   }
 
   /** Judges entries, one on top of the other, without keeping them. It stops at the first refusal. */
   preview(entries: Entry[]): Trial[] {
-    const trials: Trial[] = [];
-    let farm = this.state.farm;
-    for (const record of this.outbox.draft(entries, this.setup.now())) {
-      const trial: Trial = farm ? tryRecord(farm, record, this.setup.userId) : { outcome: 'unknown' };
-      trials.push(trial);
-      if (trial.outcome === 'refused') break;
-      if (trial.outcome === 'fits') farm = trial.after;
-    }
-    return trials;
+    if (!this.overlay) return entries.map(() => ({ outcome: 'unknown' }));
+    return tryEntries(this.overlay, this.outbox, entries, this.setup.now());
   }
 
   /** The one write path, online or not. The entries are on disk when it resolves. */
   async enter(entries: Entry[]): Promise<Entered> {
-    const trials = this.preview(entries);
-    const last = trials.at(-1);
-    if (last?.outcome === 'refused') return { status: 'refused', refusal: last.refusal, index: trials.length - 1 };
-
-    const ids = entries.map(recordId);
-    const wasQueued = ids.some((id) => this.outbox.find(id));
-    try {
-      await this.outbox.put(this.outbox.draft(entries, this.setup.now()));
-    } catch (error) {
-      return { status: 'refused', refusal: { code: 'storage_full', message: String(error) }, index: 0 };
-    }
-    this.publish();
+    const index = entries.findIndex((entry) => JSON.stringify(entry).length > MAX_ENTRY_CHARS);
+    if (index >= 0) return { status: 'refused', refusal: TOO_LARGE, index };
+    const queued = await this.change(() => this.queue(entries)).catch((error: unknown) => ({
+      refusal: { code: 'storage_full', message: String(error) } satisfies Failure,
+      index: 0,
+    }));
+    if ('refusal' in queued) return { status: 'refused', ...queued };
     await this.brieflyAwait(this.sync());
 
-    const records = ids.map((id) => this.outbox.find(id));
+    const records = queued.awaited.map((id) => this.outbox.find(id));
     const refusal = records[0]?.refusal;
     // Once part of a form is stored, the form is done, and its refused records stay red in the outbox.
     if (refusal && records.every((record) => record?.refusal)) {
-      if (!wasQueued) await this.discard(ids);
+      await this.discard(queued.added).catch(() => undefined);
       return { status: 'refused', refusal, index: 0 };
     }
     return { status: records.every((record) => !record || record.stored_rev) ? 'stored' : 'pending' };
   }
 
-  async discard(ids: string[]): Promise<void> {
-    await this.outbox.remove(ids);
-    this.publish();
+  discard(ids: string[]): Promise<void> {
+    return this.change(() => this.outbox.remove(ids));
+  }
+
+  /** Sends red records again as they are, with all that waits for them. */
+  async resend(ids: string[]): Promise<void> {
+    const { outbox } = this;
+    await this.change(async () => {
+      await outbox.reread(ids);
+      const wanted = new Set(ids);
+      const red = outbox.records.filter((record) => record.refusal && wanted.has(recordId(record)));
+      await outbox.mark(requeue(outbox.records, red, this.setup.now()));
+    });
+    await this.sync();
   }
 
   /** Brings a batch that the copy lacks, or its ledger from further back, into the copy. */
   async fetchBook(batchId: string, from?: Instant): Promise<void> {
-    const book = await this.setup.send<SharedBook>({ url: `/batches/${batchId}/book`, params: { from } });
-    if (this.copy) this.copy = { ...this.copy, books: withBooks(this.copy.books, [book]) };
+    const book = await this.send<SharedBook>({ url: `/batches/${batchId}/book`, params: { from } });
+    // A book ahead of the copy could hold a record that the outbox still counts as well.
+    if (book.rev > (this.copy?.rev ?? 0)) await this.sync();
+    if (!this.copy || book.rev > this.copy.rev) throw this.state.failure ?? CLOSED;
+    const known = this.overlay?.copy.books[batchId];
+    if (known?.rev === book.rev && known.lines.length >= book.lines.length) return;
+    this.fetched = { ...this.fetched, [batchId]: book };
+    this.adopt(this.copy);
     this.publish();
+  }
+
+  /** Takes in what another tab did to the outbox. If the disk cannot be read, the next round tries again. */
+  async rereadOutbox(): Promise<void> {
+    const read = this.change(() => this.outbox.reread());
+    this.isOutboxStale = await read.then(
+      () => false,
+      () => true,
+    );
   }
 
   /** Resolves after a whole round that began after this call. It never rejects: see `failure`. */
@@ -123,6 +146,23 @@ export class FarmDevice {
       return (this.round = this.runRound());
     });
     return this.nextRound;
+  }
+
+  private change<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.outbox.turns.take(() => work().finally(() => this.publish()));
+  }
+
+  private async queue(
+    entries: Entry[],
+  ): Promise<{ awaited: string[]; added: string[] } | { refusal: Failure; index: number }> {
+    const { outbox } = this;
+    await outbox.reread(entries.flatMap((entry) => [recordId(entry), originalOf(entry)?.id ?? []].flat()));
+    const plan = planEntries(this.overlay, outbox, entries, this.setup.now());
+    if ('refusal' in plan) return plan;
+    const added = plan.awaited.filter((id) => !outbox.find(id));
+    await outbox.put(plan.put);
+    await outbox.remove(plan.remove);
+    return { awaited: plan.awaited, added };
   }
 
   private async brieflyAwait(round: Promise<void>): Promise<void> {
@@ -136,53 +176,46 @@ export class FarmDevice {
   /** The pull waits for every verdict. Else it could bring a record that the outbox still counts as well. */
   private async runRound(): Promise<void> {
     try {
-      await this.outbox.load();
-      await this.push();
-      await this.pull();
-      this.publish({ failure: null, syncedAt: this.setup.now() });
+      if (this.isOutboxStale) await this.rereadOutbox();
+      await this.sender.sendAll();
+      const pulled = await this.puller.pull(this.copy);
+      const [before, now] = [this.state.syncedAt, this.setup.now()];
+      const syncedAt = minuteOf(before) === minuteOf(now) ? before : now;
+      const isNews = pulled.copy !== this.copy || syncedAt !== before;
+      await this.outbox.turns.take(() => this.takeIn(pulled));
+      this.publish({ failure: null, syncedAt });
+      if (isNews) await this.shelf.save({ copy: pulled.copy, syncedAt });
     } catch (error) {
-      this.publish({ failure: toFailure(error) });
+      const failure = toFailure(error);
+      if (failure.code === 'not_found') await this.shelf.forget();
+      this.publish(failure.code === this.state.failure?.code ? {} : { failure });
     }
   }
 
-  private async push(): Promise<void> {
-    for (;;) {
-      const due = this.outbox.records
-        .filter((record) => !record.refusal && !record.stored_rev)
-        .slice(0, MAX_SYNC_RECORDS);
-      if (!due.length) return;
-      const body = { records: due.map((record) => ({ path: record.path, body: record.body })) };
-      const { results } = await this.setup.send<{ results: SyncResult[] }>({ url: '/sync', method: 'POST', body });
-      await this.outbox.put(
-        due.map((record, n) => ({ ...record, refusal: results[n]?.error, stored_rev: results[n]?.rev })),
-      );
-    }
+  private async takeIn({ copy, reset }: Pulled): Promise<void> {
+    const { outbox } = this;
+    // A server that went back may have lost what it said yes to. Sending that again does no harm.
+    const doubtful = outbox.records.filter(({ stored_rev }) => stored_rev && (reset || stored_rev > copy.rev));
+    outbox.hold(doubtful.map((record) => ({ ...record, stored_rev: undefined })));
+    if (reset) this.fetched = {};
+    if (copy !== this.copy) this.adopt(copy);
+    await outbox.retire(
+      outbox.records.filter((record) => isInCopy(copy, record)),
+      copy.rev,
+    );
   }
 
-  private async pull(): Promise<void> {
-    let first: number | undefined;
-    for (let behind = true; behind;) {
-      const since = this.copy?.rev ?? 0;
-      const changes = await this.setup.send<FarmChanges>({
-        url: `/farms/${this.setup.farmId}/changes`,
-        params: { since, first },
-      });
-      if (changes.rev === since) return;
-      if (since === 0 || changes.reset) first = changes.head;
-      this.copy = withChanges(this.copy, changes);
-      behind = changes.rev < changes.head;
-    }
-    const copy = this.copy as FarmCopy;
-    await this.shelf.save({ copy, syncedAt: this.setup.now() });
-    await this.outbox.remove(this.outbox.records.filter((record) => isInCopy(copy, record)).map(recordId));
+  private adopt(copy: FarmCopy): void {
+    this.copy = copy;
+    const books = withBooks(copy.books, Object.values(this.fetched));
+    this.overlay = new Overlay(books === copy.books ? copy : { ...copy, books }, this.setup.userId);
   }
 
   private publish(news: Partial<DeviceState> = {}): void {
-    const { copy, outbox, state, setup } = this;
-    const isStale = copy !== this.shownCopy || outbox.records !== state.records;
-    const farm = isStale ? copy && withRecords(copy, outbox.records, setup.userId) : state.farm;
-    this.shownCopy = copy;
-    this.state = { ...state, ...news, farm, records: outbox.records };
-    setup.onChange(this.state);
+    const { records } = this.outbox;
+    const state = { ...this.state, ...news, records, farm: this.overlay?.lay(records).farm ?? null };
+    if (Object.entries(state).every(([key, value]) => value === this.state[key as keyof DeviceState])) return;
+    this.state = state;
+    if (this.isOpen) this.setup.onChange(state);
   }
 }

@@ -1,3 +1,4 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { OutboxScreen } from './OutboxScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = { Outbox: OutboxScreen };

@@ -1,0 +1,82 @@
+import { recordId, recordsBuiltOn, type Standing } from '@aquafarm/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, ListCard, Notice, Text, useConfirm, type IconName, type Tone } from '@/components';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useRefusalText } from '@/hooks/useRefusalText';
+import { formOfRecord } from '@/navigation/forms';
+import { ABILITY_FOR } from '@/navigation/routes';
+import { useCan } from '@/store/hooks';
+import { useRecordSummary } from '../hooks/useRecordSummary';
+import { useDevice } from './DeviceProvider';
+
+const LOOKS: Record<Standing['status'], { tone: Tone; icon: IconName }> = {
+  red: { tone: 'error', icon: 'alert-circle' },
+  waiting: { tone: 'neutral', icon: 'pause-circle-outline' },
+  pending: { tone: 'warning', icon: 'time-outline' },
+};
+
+/** One unsent record: what it is, why it is still here, and what can be done with it. */
+export function RecordCard({ record, status, waitsFor }: Standing): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [device, confirm, attempt] = [useDevice(), useConfirm(), useAttempt()];
+  const [summarize, refusalText] = [useRecordSummary(), useRefusalText()];
+  const { icon, title, subtitle, facts } = summarize(record);
+  const [id, form, { tone }] = [recordId(record), formOfRecord(record), LOOKS[status]];
+  const canEdit = useCan(ABILITY_FOR[form ?? 'Outbox']) && status !== 'waiting' && !record.sent;
+  const named = [title, facts, subtitle].filter(Boolean).join(' · ');
+
+  const discard = async (): Promise<void> => {
+    const built = recordsBuiltOn(device.state.records, id).map(recordId);
+    const body = [
+      named,
+      t(record.sent ? 'sync.discard.maybeStored' : 'sync.discard.lost'),
+      built.length > 0 && t('sync.discard.withOthers', { count: built.length }),
+    ];
+    const question = { title: t('sync.discard.title'), body: body.filter(Boolean).join('\n\n'), danger: true };
+    if (!(await confirm({ ...question, yes: t('sync.action.discard') }))) return;
+    await attempt(() => device.discard([id, ...built]));
+  };
+  const button = (action: 'fix' | 'edit' | 'resend' | 'discard', onPress: () => void): ReactElement => {
+    const label = t(`sync.action.${action}`);
+    return <Button kind="plain" size="small" label={label} spoken={`${label}: ${named}`} onPress={onPress} />;
+  };
+
+  return (
+    <ListCard
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      tone={tone}
+      edge={tone}
+      footer={
+        <>
+          {form &&
+            canEdit &&
+            button(status === 'red' ? 'fix' : 'edit', () => navigation.navigate(form, { recordId: id }))}
+          {status === 'red' && button('resend', () => void attempt(() => device.resend([id])))}
+          {button('discard', () => void discard())}
+        </>
+      }
+    >
+      {facts ? <Text variant="strong">{facts}</Text> : null}
+      {status === 'red' && record.refusal ? (
+        <Notice tone="error" title={t('sync.status.red')} text={refusalText(record.refusal)} />
+      ) : (
+        <Badge {...LOOKS[status]} label={t(`sync.status.${status}`)} />
+      )}
+      {waitsFor && (
+        <Text variant="small" tone="muted">
+          {t('sync.waitsFor', { title: summarize(waitsFor).title, place: summarize(waitsFor).subtitle })}
+        </Text>
+      )}
+      {record.sent && (
+        <Text variant="small" tone="muted">
+          {t('sync.unanswered')}
+        </Text>
+      )}
+    </ListCard>
+  );
+}
