@@ -64,6 +64,7 @@ export default defineConfig([
     },
   },
   { files: ['frontend/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  { files: ['frontend/public/*.js'], languageOptions: { globals: { self: 'readonly', caches: 'readonly' } } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -12,6 +12,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Far from the farms' zones, so that a day taken from the device's clock shows.
     timezoneId: 'Pacific/Auckland',
+    // Calls that a service worker answers cannot be intercepted. The test of the offline start allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH || undefined },

@@ -12,6 +12,7 @@ const TRANSFORMED = [
   'gifted-charts-core',
   '@shopify/flash-list',
   '@formatjs',
+  'uuid',
 ];
 
 const project = (platform) => ({

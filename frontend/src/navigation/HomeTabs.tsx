@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
 import { colors, fonts } from '@/constants/theme';
@@ -14,6 +16,16 @@ const BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** On the web, a tab that was left stays in the page, where the keyboard could still reach it. */
+function Scene({ name, children }: { name: TabName; children: ReactNode }): ReactElement {
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+      <HomeHeader name={name} />
+      {children}
+    </View>
+  );
+}
+
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -21,8 +33,9 @@ export function HomeTabs(): ReactElement {
   const names = (Object.keys(TABS) as TabName[]).filter((name) => SCREENS[name] && TABS[name].isFor(profile));
   return (
     <Tab.Navigator
+      screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
       screenOptions={{
-        header: (props) => <HomeHeader {...props} />,
+        headerShown: false,
         sceneStyle: { backgroundColor: colors.page },
         tabBarActiveTintColor: colors.deep,
         tabBarInactiveTintColor: colors.muted,

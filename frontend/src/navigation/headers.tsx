@@ -1,4 +1,4 @@
-import type { BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { StackHeaderProps, StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { HeaderButton, IconButton, Text } from '@/components';
 import { colors } from '@/constants/theme';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { useFarm } from '@/store/hooks';
+import type { TabName } from './routes';
 
 function Band({ className, children }: { className: string; children: ReactNode }): ReactElement {
   return (
@@ -17,22 +18,27 @@ function Band({ className, children }: { className: string; children: ReactNode 
   );
 }
 
-export function HomeHeader({ options, navigation, route }: BottomTabHeaderProps): ReactElement {
+export function HomeHeader({ name }: { name: TabName }): ReactElement {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { farm } = useFarm();
   return (
     <Band className="p-4">
       <View className="flex-1">
         <Text variant="title" tone="white" role="heading" numberOfLines={1}>
-          {options.title}
+          {t(`screens.${name}`)}
         </Text>
         <Text variant="small" tone="white" numberOfLines={1}>
           {farm.name}
         </Text>
       </View>
       <NotificationBell />
-      {route.name !== 'More' && (
-        <HeaderButton icon="settings-outline" label={t('farms.settings')} onPress={() => navigation.navigate('More')} />
+      {name !== 'More' && (
+        <HeaderButton
+          icon="settings-outline"
+          label={t('farms.settings')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'More' })}
+        />
       )}
     </Band>
   );

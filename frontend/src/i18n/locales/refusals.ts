@@ -51,7 +51,7 @@ export const en = {
     last_admin: 'A farm needs an Admin. Make someone else an Admin first.',
     unit_in_use: 'This unit holds fish. Move or harvest them first.',
     zone_locked: 'The time zone cannot change once the farm has records.',
-    already_replaced: 'Someone has corrected or deleted this entry already. Look at the timeline again.',
+    already_replaced: 'This entry has been sent, corrected or deleted since you opened it. Look at the timeline again.',
     batch_closed: 'That batch is closed. An Admin can reopen it.',
     batch_empty: 'The batch had no fish at that time. Check the date, or record a recount first.',
     batch_exists: 'That batch has been started already.',
@@ -124,7 +124,8 @@ export const fr: typeof en = {
     last_admin: 'Il faut un administrateur à la ferme. Nommez-en d’abord un autre.',
     unit_in_use: 'Cette unité contient des poissons. Transférez-les ou récoltez-les d’abord.',
     zone_locked: 'Le fuseau horaire ne peut plus changer une fois des saisies enregistrées.',
-    already_replaced: 'Cette saisie a déjà été corrigée ou supprimée. Consultez à nouveau l’historique.',
+    already_replaced:
+      'Cette saisie a été envoyée, corrigée ou supprimée depuis son ouverture. Consultez à nouveau l’historique.',
     batch_closed: 'Ce lot est clôturé. Un administrateur peut le rouvrir.',
     batch_empty: 'Le lot était vide à ce moment. Vérifiez la date, ou enregistrez d’abord un recomptage.',
     batch_exists: 'Ce lot a déjà été créé.',
