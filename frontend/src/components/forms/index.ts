@@ -1,5 +1,5 @@
 export { CardField, CheckField, PillField, SelectField, TickCard } from './choices';
-export { DayField, MomentField } from './dates';
+export { DayField, DayStartField, MomentField } from './dates';
 export { DayPicker } from './DayPicker';
 export { Field, Pair, useField, type FieldProps } from './Field';
 export { FormScreen } from './FormScreen';

@@ -28,8 +28,8 @@ export function unitMates(farm: FarmCopy, batch: Batch, at: Instant, start?: Day
   return [...mates].filter((mate) => mate.id !== batch.id && !mate.closed).map((mate) => ({ batch: mate }));
 }
 
-const gistOf = ({ at, payload: { kind, product, start, end } }: LedgerEvent<'health'>): string =>
-  JSON.stringify([at, kind, product, start, end]);
+const gistOf = ({ at, payload: { kind, product, dose, start, end, withdrawal_days } }: LedgerEvent<'health'>): string =>
+  JSON.stringify([at, kind, product, dose, start, end, withdrawal_days]);
 
 /** The batches that were given the same record in one go. */
 export function coTreated(farm: FarmCopy, record: LedgerEvent<'health'>): Companion[] {

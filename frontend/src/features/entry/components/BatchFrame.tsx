@@ -1,4 +1,4 @@
-import type { Batch } from '@aquafarm/domain';
+import type { Batch, Day } from '@aquafarm/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { MomentField } from '@/components/forms';
 import type { FormEvent } from '../entries';
@@ -12,7 +12,7 @@ interface BatchFrameProps<Values extends object> extends ResultWords {
   toEvents(values: Values, batch: Batch): FormEvent[];
   /** Notices that stand over everything. */
   top?: ReactNode;
-  onDayChange?(day: string, before: string): void;
+  onDayChange?(day: Day, before: Day): void;
   children: ReactNode;
 }
 

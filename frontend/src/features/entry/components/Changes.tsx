@@ -10,7 +10,7 @@ import type { Preview } from '../preview';
 function useHarvestList(): (harvests: LedgerEvent[], farm: FarmCopy) => string {
   const format = useFormat();
   return (harvests, { books }) =>
-    harvests.map(({ batch_id, at }) => `${books[batch_id]?.batch.code}, ${format.dayOf(at)}`).join(' ; ');
+    harvests.map(({ batch_id, at }) => `${books[batch_id]?.batch.code} (${format.dayOf(at)})`).join(', ');
 }
 
 /** Says which recorded harvests the entries put inside a hold, if any. */

@@ -87,8 +87,8 @@ export function EntryFrame<Values extends object>(props: EntryFrameProps<Values>
     >
       {children}
       <TextField name="note" label={t('common.note')} optional />
-      {draft.original && <TextField name="reason" label={t('common.reason')} hint={t('entry.reasonHint')} />}
       {draft.original && preview && !refused && !preview.isUnknown && <Changes preview={preview} />}
+      {draft.original && <TextField name="reason" label={t('common.reason')} hint={t('entry.reasonHint')} />}
     </FormScreen>
   );
 }

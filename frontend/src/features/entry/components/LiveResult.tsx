@@ -1,4 +1,4 @@
-import { biomassOf, receiverOf, stateBefore, type BatchState, type LedgerEvent } from '@aquafarm/domain';
+import { biomassOf, receiverOf, stateBefore, type BatchState, type LedgerEvent, type Place } from '@aquafarm/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
@@ -6,6 +6,9 @@ import { ResultCard } from '@/components/forms';
 import { useFormat } from '@/hooks/useFormat';
 import type { Preview } from '../preview';
 import { BreachNotice } from './Changes';
+
+/** More lines would leave no room for the fields over a keyboard. */
+const MOST_RECEIVERS = 2;
 
 export interface ResultWords {
   /** Stands in place of the batch's figures. */
@@ -20,7 +23,7 @@ function useFigureLines({ after, verdicts }: Preview): string[] {
   const format = useFormat();
   const added = verdicts.flatMap((verdict) => verdict.add ?? []);
   const [first, last] = [added[0], added.at(-1)] as [LedgerEvent, LedgerEvent];
-  const stateAt = (id: string, place: { at: string; seq: number }): BatchState | null =>
+  const stateAt = (id: string, place: Place): BatchState | null =>
     after.books[id] ? stateBefore(after.books[id], place, after.farm.tz) : null;
   const behind = { at: last.at, seq: last.seq + 1 };
   const stock = (state: BatchState): string =>
@@ -44,7 +47,11 @@ function useFigureLines({ after, verdicts }: Preview): string[] {
     );
   }
   if (gap) lines.push(t(gap < 0 ? 'entry.result.fewer' : 'entry.result.more', { count: Math.abs(gap) }));
-  lines.push(...receivers.flatMap(whereabouts));
+  if (receivers.length <= MOST_RECEIVERS) lines.push(...receivers.flatMap(whereabouts));
+  else {
+    const moved = is.totals.moved_out - (was?.totals.moved_out ?? 0);
+    lines.push(t('entry.result.spread', { fish: t('common.fish', { count: moved }), batches: receivers.length }));
+  }
   if (stock(today) !== stock(is)) lines.push(t('entry.result.today', { stock: stock(today) }));
   return lines;
 }

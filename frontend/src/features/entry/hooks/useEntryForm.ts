@@ -1,5 +1,5 @@
 import { fields, problem, type Instant } from '@aquafarm/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { mixed, type AnyObjectSchema, type InferType, type Schema } from 'yup';
 import { useSchemaForm, useValidValues, type Draft, type SchemaForm } from '@/components/forms';
@@ -57,5 +57,13 @@ export function useEntryForm<S extends AnyObjectSchema>(
   }));
   const form = useSchemaForm((draft.original ? schema.shape(REASON_FIELD) : schema) as S, defaults);
   const typed = useWatch({ control: form.control }) as Draft<InferType<S>>;
-  return { form, typed, valid: useValidValues(form, schema), at: readableOr(typed.at, defaults.at) };
+  const valid = useValidValues(form, schema);
+
+  // An error can be mended by another field, or its own field can leave the form. Neither would clear it.
+  const isValid = valid !== null;
+  useEffect(() => {
+    if (isValid) form.clearErrors();
+  }, [form, isValid]);
+
+  return { form, typed, valid, at: readableOr(typed.at, defaults.at) };
 }

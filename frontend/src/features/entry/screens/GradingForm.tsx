@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { Button } from '@/components';
 import { NumberField, Pair } from '@/components/forms';
+import { useFormat } from '@/hooks/useFormat';
 import { BatchFrame } from '../components/BatchFrame';
 import { useEntryScope } from '../components/entryScreen';
 import { MixChoice } from '../components/MixChoice';
@@ -26,9 +27,10 @@ const BLANK_GRADE = { target_unit_id: null, into: null, count: null, avg_weight_
 /** Splits a batch into several units at once. Each grade is a transfer of its own, and is corrected as one. */
 export function GradingForm(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { farm, idFor } = useEntryScope();
   const entry = useBatchForm(schema, { ...BLANK_STAYS, grades: [BLANK_GRADE] });
-  const { batch, typed, at } = entry;
+  const { batch, before, typed, at } = entry;
   const grades = useFieldArray({ control: entry.form.control, name: 'grades' });
 
   const destinationFor = (grade?: { target_unit_id?: string | null; into?: string | null }): Destination =>
@@ -64,6 +66,7 @@ export function GradingForm(): ReactElement {
             <NumberField
               name={`grades.${n}.avg_weight_g`}
               label={t('entry.averageWeight')}
+              hint={before ? t('entry.grading.ifEmpty', { weight: format.grams(before.avg_weight_g) }) : undefined}
               meaning="measure"
               unit="g"
             />

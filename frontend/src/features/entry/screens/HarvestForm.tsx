@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector, useOnline } from '@/store/hooks';
 import { BatchFrame } from '../components/BatchFrame';
 import { useEntryScope } from '../components/entryScreen';
-import { useBatchForm } from '../hooks/useBatchForm';
+import { batchesAt, useBatchForm } from '../hooks/useBatchForm';
 import { ENTRY_FIELDS, fieldOf, onlyIf } from '../hooks/useEntryForm';
 import { distinct, recentEvents } from '../suggestions';
 
@@ -62,6 +62,9 @@ export function HarvestForm(): ReactElement {
       fish: t('common.fish', { count: harvest.count }),
       weight: format.grams(valid.sample_g ?? gramsEach(harvest)),
     });
+  const others = batchesAt(farm, before?.unit_id, place.at)
+    .flatMap(({ id, code }) => (id === batch?.id ? [] : code))
+    .join(', ');
   const lastWeighing = before && { weight: format.grams(before.avg_weight_g), day: format.dayOf(before.weighed_at) };
 
   return (
@@ -96,7 +99,11 @@ export function HarvestForm(): ReactElement {
           />
         )}
       </Pair>
-      <CheckField name="final" label={t('entry.harvest.final')} hint={t('entry.harvest.finalHint')} />
+      <CheckField
+        name="final"
+        label={t('entry.harvest.final')}
+        hint={others ? t('entry.harvest.finalShared', { others }) : t('entry.harvest.finalHint')}
+      />
       <TextField
         name="buyer"
         label={t('entry.harvest.buyer')}

@@ -84,18 +84,18 @@ export function HealthForm(): ReactElement {
   const isQuarantine = typed.kind === 'quarantine';
   const mates = batch && !draft.start ? unitMates(farm, batch, at, typed.start) : [];
   const companions = original && !params.recordId ? coTreated(farm, original) : mates;
+  const included = companions.filter((other) => !typed.left_out?.includes(other.batch.id));
+  const codes = included.map((other) => other.batch.code).join(', ');
   const headline = useReleaseText(valid && parse(healthSchema, valid));
 
   const toEvents = (values: InferType<typeof schema>, own: Batch): FormEvent[] =>
-    [{ batch: own }, ...companions.filter((other) => !values.left_out.includes(other.batch.id))].map(
-      ({ batch: { id }, original: replaced }: Companion) => ({
-        type: 'health',
-        batch_id: id,
-        at: values.at,
-        payload: parse(healthSchema, values),
-        original: replaced,
-      }),
-    );
+    [{ batch: own }, ...included].map(({ batch: { id }, original: replaced }: Companion) => ({
+      type: 'health',
+      batch_id: id,
+      at: values.at,
+      payload: parse(healthSchema, values),
+      original: replaced,
+    }));
 
   const followDate = (day: Day, before: Day): void => {
     if (!draft.start && typed.start === before) form.setValue('start', day, { shouldDirty: true });
@@ -111,6 +111,7 @@ export function HealthForm(): ReactElement {
       entry={entry}
       toEvents={toEvents}
       headline={headline}
+      remark={codes && t('entry.health.alsoFor', { codes })}
       onDayChange={followDate}
       top={
         isOpen && (

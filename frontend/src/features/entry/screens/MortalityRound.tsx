@@ -74,7 +74,7 @@ export function MortalityRound(): ReactElement {
   return (
     <EntryFrame entry={entry} toEvents={toEvents} headline={headline}>
       <MomentField name="at" />
-      {errors.some && !valid && <Notice tone="error" text={t('entry.round.nothing')} />}
+      {errors.some && <Notice tone="error" text={t('entry.round.nothing')} />}
       {!listed.length && <Empty icon="fish-outline" title={t('entry.round.none')} hint={t('entry.round.noneHint')} />}
       <View className="gap-3">
         {listed.map((batch) => (
