@@ -10,6 +10,7 @@ import { roundScale } from './scale';
 const Y_LABEL_WIDTH = 44;
 const EDGE = 10;
 const MOST_DOTS = 40;
+const MARK_SIZE = 16;
 
 export interface Series {
   label: string;
@@ -19,13 +20,18 @@ export interface Series {
   dashed?: boolean;
 }
 
+interface Mark {
+  x: number;
+  icon: IconName;
+}
+
 interface LineChartProps {
   /** What the chart shows, for a screen reader. */
   summary: string;
   series: Series[];
   formatX(x: number): string;
   /** Upright lines, each under an icon. */
-  marks?: { x: number; icon: IconName }[];
+  marks?: Mark[];
   /** Values that each axis must take in, beside those of the points. */
   coverX?: number[];
   coverY?: number[];
@@ -43,7 +49,8 @@ function toDataSet(series: Series, n: number, toLeft: (x: number) => number, flo
   const lefts = [0, ...points.map(({ x }) => toLeft(x))];
   const data = lefts.map((left, i) => ({
     value: (points[Math.max(0, i - 1)]?.y ?? floor) - floor,
-    spacing: (lefts[i + 1] ?? left) - left,
+    // The drawing ends with the last gap, so without one the last dot is cut in half.
+    spacing: (lefts[i + 1] ?? left + EDGE) - left,
     hideDataPoint: i === 0 || points.length > MOST_DOTS,
   }));
   const color = colorOf(series, n);
@@ -56,6 +63,19 @@ function toDataSet(series: Series, n: number, toLeft: (x: number) => number, flo
     startIndex: 1,
     strokeDashArray: dashed ? [5, 4] : undefined,
   };
+}
+
+/** A mark too near the one before it keeps its line and loses its icon. */
+function placeMarks(marks: Mark[], toLeft: (x: number) => number): { left: number; icon?: IconName }[] {
+  let free = -Infinity;
+  return [...marks]
+    .sort((a, b) => a.x - b.x)
+    .map(({ x, icon }) => {
+      const left = toLeft(x);
+      if (left < free) return { left };
+      free = left + MARK_SIZE - 2;
+      return { left, icon };
+    });
 }
 
 export function LineChart(props: LineChartProps): ReactElement {
@@ -74,10 +94,11 @@ export function LineChart(props: LineChartProps): ReactElement {
   const points = series.flatMap((line) => line.points);
   const xs = [...points.map(({ x }) => x), ...marks.map(({ x }) => x), ...coverX];
   const [firstX, lastX] = [Math.min(...xs), Math.max(...xs)];
-  const y = roundScale([...points.map((point) => point.y), ...coverY], 4);
+  const y = roundScale([...points.map((point) => point.y), ...coverY], 5);
   const plotWidth = width - Y_LABEL_WIDTH;
   const toLeft = (x: number): number =>
     EDGE + (plotWidth - 2 * EDGE) * (lastX > firstX ? (x - firstX) / (lastX - firstX) : 0.5);
+  const dataSet = series.map((line, n) => toDataSet(line, n, toLeft, y.min)).filter(({ data }) => data.length > 1);
   const xLabels = [...new Set([firstX, (firstX + lastX) / 2, lastX].map(formatX))];
 
   return (
@@ -92,7 +113,9 @@ export function LineChart(props: LineChartProps): ReactElement {
         <View aria-hidden pointerEvents="none" className="overflow-hidden" style={{ height: height + 22 }}>
           {width > 0 && points.length > 0 && (
             <GiftedLineChart
-              dataSet={series.map((line, n) => toDataSet(line, n, toLeft, y.min)).filter(({ data }) => data.length > 1)}
+              // The library moves its dots when `dataSet` changes, but keeps its old lines.
+              key={JSON.stringify(dataSet)}
+              dataSet={dataSet}
               width={plotWidth}
               height={height}
               initialSpacing={0}
@@ -111,9 +134,9 @@ export function LineChart(props: LineChartProps): ReactElement {
           )}
         </View>
         {width > 0 &&
-          marks.map(({ x, icon }, n) => (
-            <View key={n} className="absolute top-1 w-4 items-center" style={{ left: Y_LABEL_WIDTH + toLeft(x) - 8 }}>
-              <Icon name={icon} size={16} color="muted" />
+          placeMarks(marks, toLeft).map(({ left, icon }, n) => (
+            <View key={n} className="absolute top-1 w-4 items-center" style={{ left: Y_LABEL_WIDTH + left - 8 }}>
+              <View className="h-4">{icon && <Icon name={icon} size={MARK_SIZE} color="muted" />}</View>
               <View className="w-px bg-muted/30" style={{ height: height + 10 }} />
             </View>
           ))}
