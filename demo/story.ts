@@ -31,7 +31,7 @@ const STORY: [number, (farm: Simulation) => void][] = [
   [100, (farm) => farm.health('TIL-03', 'treatment', 10, OXYTETRACYCLINE)],
   [64, (farm) => farm.merge('TIL-02-2', 'TIL-03')],
   [38, (farm) => farm.harvest('TIL-02-1', 'Town market', 1200)],
-  [30, (farm) => farm.merge('TIL-03', 'TIL-02-1', 1500, 1.25)],
+  [24, (farm) => farm.merge('TIL-03', 'TIL-02-1', 1500, 1.25)],
   [22, (farm) => farm.mistypeDeaths('TIL-02', 12)],
   [12, (farm) => farm.harvest('TIL-02-1', 'Ridge Lodge', 1400)],
   [5, (farm) => farm.harvest('TIL-03', 'Valley Cold Store', 1800)],

@@ -20,7 +20,9 @@ export function useLineageWords(): LineageWords {
   const format = useFormat();
   const { units } = useFarm();
   const fish: LineageWords['fish'] = (count) => t('common.fish', { count });
-  const unit: LineageWords['unit'] = (id) => units[id ?? '']?.name ?? t('common.unit');
+  // The number of "Pond 12" is kept on its line.
+  const unit: LineageWords['unit'] = (id) =>
+    units[id ?? '']?.name.replace(/ (?=\S{1,3}$)/, '\u00a0') ?? t('common.unit');
   return {
     fish,
     unit,

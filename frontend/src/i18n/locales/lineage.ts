@@ -72,6 +72,15 @@ export const en = {
     via: 'From {{code}} on {{day}}',
     harvestOf: 'Harvest of {{day}}',
     noHealth: 'No vaccine, treatment or quarantine is recorded for these fish.',
+    share: 'Share this list (CSV)',
+    column: {
+      kg: 'Weight (kg)',
+      fish: 'Fish',
+      since: 'Since',
+      via: 'From batch',
+      breach: 'Inside a hold',
+      yes: 'Yes',
+    },
     mayBeStale: 'The server is out of reach, so this list may lack the latest entries.',
   },
 };
@@ -152,6 +161,15 @@ export const fr: typeof en = {
     via: 'Depuis {{code}}, le {{day}}',
     harvestOf: 'Récolte du {{day}}',
     noHealth: 'Aucun vaccin, traitement ni quarantaine n’est enregistré pour ces poissons.',
+    share: 'Partager la liste (CSV)',
+    column: {
+      kg: 'Poids (kg)',
+      fish: 'Poissons',
+      since: 'Depuis le',
+      via: 'Lot d’origine',
+      breach: 'Pendant un blocage',
+      yes: 'Oui',
+    },
     mayBeStale: 'Le serveur est injoignable : les dernières saisies peuvent manquer à cette liste.',
   },
 };

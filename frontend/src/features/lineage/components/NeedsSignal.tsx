@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
+import { useDevice } from '@/features/sync/components/DeviceProvider';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { toFailure } from '@/services/http';
 
@@ -14,6 +15,11 @@ interface NeedsSignalProps {
 export function NeedsSignal({ text, query }: NeedsSignalProps): ReactElement {
   const { t } = useTranslation();
   const refusalText = useRefusalText();
+  const device = useDevice();
+  const retry = (): void => {
+    void device.sync();
+    query.refetch();
+  };
   const failure = query.error ? toFailure(query.error) : undefined;
   const isFault = failure && failure.code !== 'unreachable' && failure.code !== 'not_found';
   return (
@@ -21,7 +27,7 @@ export function NeedsSignal({ text, query }: NeedsSignalProps): ReactElement {
       icon="cloud-offline-outline"
       title={isFault ? refusalText(failure) : undefined}
       text={text}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
   );
 }

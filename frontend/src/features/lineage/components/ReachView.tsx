@@ -10,6 +10,7 @@ import type { Navigation } from '@/navigation/routes';
 import { useLineageWords } from '../useLineageWords';
 import { Entry } from './Entry';
 import { LongList } from './LongList';
+import { ReachExport } from './ReachExport';
 
 function useSubjectWords(subject: RecallSubject): { title: string; text: string } {
   const { t } = useTranslation();
@@ -106,6 +107,7 @@ export function ReachView({ recall }: { recall: Reach & { subject: RecallSubject
           {text}
         </Text>
         <Figures figures={figures} />
+        <ReachExport reach={recall} title={title} />
       </Card>
       {breaches > 0 && <Notice tone="error" title={t('lineage.recall.breaches', { count: breaches })} />}
       {harvests.length ? (

@@ -29,19 +29,22 @@ interface PictureRowProps {
 }
 
 function PictureRow({ row, geometry, caption, when, onPress }: PictureRowProps): ReactElement {
-  const { title, text, warning } = caption;
-  const label = [title, when, text, warning?.text].filter(Boolean).join(', ');
+  const { codes, text, warning } = caption;
+  const label = [codes.join(' → '), when, text, warning?.text].filter(Boolean).join(', ');
   const content = (
     <>
       <View aria-hidden className="absolute inset-y-0 left-0">
         <RowDrawing row={row} geometry={geometry} />
       </View>
-      <View className="min-h-[52px] py-2 pl-2 pr-3" style={{ marginLeft: geometry.width }}>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="label" tone={row.kinship === 'own' ? 'green' : 'ink'} className="shrink">
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
+      <View className="min-h-[52px] py-2 pl-2 pr-4" style={{ marginLeft: geometry.width }}>
+        <View className="flex-row flex-wrap items-baseline gap-x-1">
+          {/* Each code is a text of its own, so that a line breaks between them and not at a hyphen. */}
+          {codes.map((code, n) => (
+            <Text key={n} variant="label" tone={row.kinship === 'own' ? 'green' : 'ink'} className="shrink">
+              {n ? `→ ${code}` : code}
+            </Text>
+          ))}
+          <Text variant="caption" tone="muted" className="ml-auto pl-1">
             {when}
           </Text>
         </View>
@@ -78,7 +81,6 @@ export function FamilyPicture({ family, batchId }: { family: Family; batchId: st
     return { family: seen(false), kin: seen(true) };
   }, [family, batchId, now, tz]);
   const { rows, lanes } = pictures[scope];
-  const geometry = geometryOf(lanes, width);
 
   const whenOf = ({ moment }: Row, index: number): string => {
     if (moment.kind === 'today') return t('common.today');
@@ -112,7 +114,7 @@ export function FamilyPicture({ family, batchId }: { family: Family; batchId: st
               <PictureRow
                 key={index}
                 row={row}
-                geometry={geometry}
+                geometry={geometryOf(row, lanes, width)}
                 caption={captionOf(row.moment)}
                 when={whenOf(row, index)}
                 onPress={other ? () => navigation.push('BatchDetail', { batchId: other }) : undefined}

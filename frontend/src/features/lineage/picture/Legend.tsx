@@ -27,9 +27,10 @@ function Key({ label, children }: { label: string; children: ReactNode }): React
 export function Legend({ rows }: { rows: Row[] }): ReactElement {
   const { t } = useTranslation();
   const strands = rows.flatMap(({ below }) => below);
+  const used = KINSHIPS.filter((kinship) => strands.some((strand) => strand.kinship === kinship));
   return (
     <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
-      {KINSHIPS.filter((kinship) => strands.some((strand) => strand.kinship === kinship)).map((kinship) => (
+      {(used.length > 1 ? used : []).map((kinship) => (
         <Key key={kinship} label={t(`lineage.legend.${kinship}`)}>
           <Line {...UPRIGHT} stroke={KINSHIP_COLORS[kinship]} strokeWidth={KINSHIP_WEIGHTS[kinship]} />
         </Key>

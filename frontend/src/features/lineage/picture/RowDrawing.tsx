@@ -12,6 +12,9 @@ export const KINSHIP_COLORS: Record<Kinship, string> = { own: colors.deep, kin: 
 export const HOLD_COLOR = '#fcd34d';
 export const KINSHIP_WEIGHTS: Record<Kinship, number> = { own: 4, kin: 2.5, other: 1.5 };
 
+/** A row's own link and mark stand out from the lanes that only pass it. */
+const EVENT_COLORS: Record<Kinship, string> = { ...KINSHIP_COLORS, other: colors.muted };
+
 interface Props {
   row: Row;
   geometry: Geometry;
@@ -57,12 +60,18 @@ function Branch(props: Props): ReactElement | null {
   if (!branch) return null;
   const { from, to } = branch;
   const bendEnd = from + Math.sign(to - from) * Math.min(BEND, Math.abs(to - from));
-  const stroke = strokeOf(props.row.kinship, props.geometry);
+  const { kinship } = props.row;
+  const strokeWidth = Math.max(1.5, strokeOf(kinship, props.geometry).strokeWidth);
   return (
     <>
       {/* A white edge lifts the link over the lanes that it crosses. */}
-      <Line x1={bendEnd} x2={to} y1={Y} y2={Y} stroke={colors.white} strokeWidth={stroke.strokeWidth + 4} />
-      <Path d={`M${from} ${Y - BEND} Q${from} ${Y} ${bendEnd} ${Y} H${to}`} fill="none" {...stroke} />
+      <Line x1={bendEnd} x2={to} y1={Y} y2={Y} stroke={colors.white} strokeWidth={strokeWidth + 4} />
+      <Path
+        d={`M${from} ${Y - BEND} Q${from} ${Y} ${bendEnd} ${Y} H${to}`}
+        fill="none"
+        stroke={EVENT_COLORS[kinship]}
+        strokeWidth={strokeWidth}
+      />
     </>
   );
 }
@@ -107,9 +116,9 @@ export function Mark({ kind, x, y, color, size = 6, heading = 1 }: MarkProps): R
 }
 
 function markColor({ moment, kinship }: Row): string {
-  if (moment.kind !== 'harvest') return KINSHIP_COLORS[kinship];
+  if (moment.kind !== 'harvest') return EVENT_COLORS[kinship];
   if (moment.harvest.hold_breach) return colors.error;
-  return kinship === 'other' ? KINSHIP_COLORS.other : colors.ink;
+  return kinship === 'other' ? colors.muted : colors.ink;
 }
 
 /** One row's slice of the picture. It stretches to the height of the row's label. */

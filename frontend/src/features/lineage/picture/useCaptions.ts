@@ -2,10 +2,11 @@ import type { Family, Relative } from '@aquafarm/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useLineageWords } from '../useLineageWords';
-import type { Moment } from './moments';
+import { batchesIn, type Moment } from './moments';
 
 export interface Caption {
-  title: string;
+  /** The batch, after the one that its fish came from. */
+  codes: string[];
   text: string;
   /** A hold, or a harvest inside one. */
   warning?: { text: string; tone: 'warning' | 'error' };
@@ -54,7 +55,7 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
 
   return (moment) => {
     const batch = batchOf(moment.batch_id);
-    const title = 'link' in moment ? `${batchOf(moment.link.from).code} → ${batch.code}` : batch.code;
-    return { title, text: textOf(moment, batch), warning: warningOf(moment, batch) };
+    const codes = batchesIn(moment).map((id) => batchOf(id).code);
+    return { codes, text: textOf(moment, batch), warning: warningOf(moment, batch) };
   };
 }
