@@ -14,9 +14,15 @@ function batchesNamedBy(record: OutboxRecord): string[] {
   return record.path === '/event-deletions' ? batchesOf(record.original) : [];
 }
 
+/** The records on this device, and whose they are. */
+export function useOutbox(): { records: OutboxRecord[]; userId: string } {
+  const records = useAppSelector((state) => state.device.records);
+  return { records, userId: useAppSelector((state) => state.session.account?.user.id ?? '') };
+}
+
 /** Counts, for any batch, its entries that the server has not stored. */
 export function useUnsent(): (batchId: string) => Unsent {
-  const records = useAppSelector((state) => state.device.records);
+  const { records } = useOutbox();
   return useMemo(() => {
     const counts = new Map<string, Unsent>();
     for (const record of records.filter(({ stored_rev }) => stored_rev === undefined)) {

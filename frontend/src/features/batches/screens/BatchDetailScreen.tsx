@@ -8,7 +8,9 @@ import { TraceabilityTab } from '@/features/lineage/components/TraceabilityTab';
 import { useTitle } from '@/hooks/useTitle';
 import type { ScreenProps } from '@/navigation/routes';
 import { BATCH_TABS, BatchTabs } from '../components/BatchTabs';
+import { HealthTab } from '../components/health/HealthTab';
 import { SummaryTab } from '../components/summary/SummaryTab';
+import { TimelineTab } from '../components/timeline/TimelineTab';
 import { WithBook } from '../components/WithBook';
 import { useBatchActions } from '../hooks/useBatchActions';
 
@@ -63,7 +65,9 @@ function BatchDetail({ book, navigation, route }: ScreenProps<'BatchDetail'> & {
           onAllActions={() => setSheetOpen(true)}
         />
       )}
+      {tab === 'timeline' && <TimelineTab book={book} />}
       {tab === 'growth' && <GrowthTab batchId={id} />}
+      {tab === 'health' && <HealthTab book={book} />}
       {tab === 'traceability' && <TraceabilityTab batchId={id} />}
       {isSheetOpen && (
         <Sheet flush title={t('batches.actionsOf', { code })} onClose={() => setSheetOpen(false)}>
