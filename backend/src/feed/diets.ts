@@ -7,6 +7,7 @@ import {
   invalid,
   isStocked,
   notFound,
+  problem,
   projectDays,
   recentGrowth,
   sameText,
@@ -32,7 +33,7 @@ import type { FeedTableRow } from './tables';
 async function rowToKeep(write: FarmWrite, id: string, { species, rows }: FeedTableInput): Promise<FeedTableRow> {
   const { db, farmId: farm_id, rev } = write;
   const taken = tableFor(await feedTablesOf(db, farm_id), species);
-  if (taken && taken.id !== id) throw invalid('species', 'has a feed table already');
+  if (taken && taken.id !== id) throw invalid('species', problem('has_table'));
   return { id, farm_id, species, species_key: foldText(species), bands: JSON.stringify(byWeight(rows)), rev };
 }
 

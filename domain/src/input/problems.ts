@@ -22,6 +22,7 @@ const PROBLEM_TEXT = {
   before_start: 'must not be before the start',
   not_zero: 'must not be 0',
   overlaps: 'must not overlap row {limit}',
+  has_table: 'has a feed table already',
   no_values: 'must have at least one value',
   above_received: 'must not be more than received_kg',
   above_gutted: 'must not be more than gutted_kg',

@@ -6,7 +6,6 @@ import {
   fields,
   gramsOf,
   isExpired,
-  isOverfed,
   kgLeft,
   lotToUse,
   rationAt,
@@ -14,6 +13,7 @@ import {
   spanOfDay,
   toGrams,
   type Book,
+  type Day,
   type Instant,
   type Ration,
 } from '@aquafarm/domain';
@@ -23,39 +23,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Text, type WayOut } from '@/components';
-import {
-  FormScreen,
-  MomentField,
-  NumberField,
-  ResultCard,
-  SelectField,
-  TextField,
-  useSchemaForm,
-} from '@/components/forms';
+import { FormScreen, MomentField, NumberField, SelectField, TextField, useSchemaForm } from '@/components/forms';
 import type { EventDraft } from '@/features/batches/components/WithEventDraft';
 import { useEntrySaver } from '@/hooks/useEntrySaver';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/services/clock';
 import { useFarm } from '@/store/hooks';
 import { useFeedTables, useLots } from '../hooks/useFeed';
-import { Progress } from './Progress';
+import { DayTotal, RationFigures } from './rationCards';
 
 const moment = fields.instant().required(fields.REQUIRED);
 const formSchema = feedingSchema.shape({ at: moment, reason: fields.text() });
-
-function DayTotal({ ration, total_g }: { ration: Ration; total_g: number }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [share, isOver] = [total_g / 1000 / ration.kg, isOverfed(ration, total_g)];
-  return (
-    <ResultCard
-      text={t('feed.feeding.dayTotal', { total: format.kg(total_g / 1000), projected: format.kg(ration.kg) })}
-      detail={isOver ? t('feed.feeding.over', { percent: format.percent(100 * (share - 1), 0) }) : undefined}
-    >
-      <Progress share={share} isOver={isOver} />
-    </ResultCard>
-  );
-}
 
 export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'feeding'> }): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +46,7 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
 
   // The day's other feedings: not the one corrected, nor this one once it is queued.
   const blank = draft.toEntry({ type: 'feeding', batch_id, at: now(), payload: { feed_lot_id: '', kg: 0 } });
-  const dayAt = (at: Instant): { day: string; ration: Ration | null; fed_g: number } => {
+  const dayAt = (at: Instant): { day: Day; ration: Ration | null; fed_g: number } => {
     const day = farmDay(at, farm.tz);
     const feedings = feedingsIn(book, spanOfDay(day, farm.tz));
     const others = feedings.filter(({ id }) => id !== original?.id && id !== recordId(blank));
@@ -94,12 +72,6 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
     onPress: () =>
       lot ? navigation.navigate('StockMoveForm', { feedLotId: lot.id }) : navigation.navigate('FeedLotForm'),
   };
-  const rationText = ration && {
-    kg: format.kg(ration.kg),
-    product: ration.product,
-    rate: format.percent(ration.rate_pct, 2),
-    fed: format.kg(fed_g / 1000),
-  };
 
   return (
     <FormScreen
@@ -124,14 +96,8 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
           onPress={() => navigation.navigate('BatchDetail', { batchId: batch_id })}
         />
       </View>
-      {!ration && <Notice text={t('feed.noBand')} />}
-      <NumberField
-        name="kg"
-        label={t('feed.feeding.kg')}
-        unit="kg"
-        meaning="measure"
-        hint={rationText ? t('feed.feeding.ration', rationText) : undefined}
-      />
+      {ration ? <RationFigures ration={ration} fed_g={fed_g} /> : <Notice text={t('feed.noBand')} />}
+      <NumberField name="kg" label={t('feed.feeding.kg')} unit="kg" meaning="measure" />
       <SelectField
         name="feed_lot_id"
         label={t('screens.FeedLot')}
@@ -142,7 +108,7 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
         hint={t('feed.feeding.lotHint')}
       />
       {lot && isExpired(lot, day) && (
-        <Notice tone="warning" text={t('feed.feeding.expired', { day: format.day(lot.expiry) })} />
+        <Notice tone="warning" text={t('refusals.lotExpired', { day: format.day(lot.expiry) })} />
       )}
       {!lot && ration && !lotToUse(lots, ration.product, day) && (
         <Notice tone="warning" text={t('feed.feeding.noLot', { product: ration.product })} action={receive} />
