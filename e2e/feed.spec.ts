@@ -126,7 +126,10 @@ test('too much feed from an expired lot asks first, and a correction returns the
   await app.fill({ 'Feed given': '3' });
   await app.sees('3 kg of 2.5 kg for the day');
   await app.save();
-  await app.tab('Warehouse');
+  await expect.poll(() => onHand(farm, lot)).toBe(17);
+
+  await app.open(farm, 'warehouse');
+  await app.sees('Low stock');
   await app.isAccessible();
   await app.tap('Adjust, Starter');
   await app.fill({ Amount: '17' });
@@ -140,6 +143,15 @@ test('too much feed from an expired lot asks first, and a correction returns the
   await app.sees('−17 kg');
   await app.isAccessible();
   expect(await onHand(farm, lot)).toBe(0);
+});
+
+test('deaths are saved in three taps from launch', async ({ app, farm }) => {
+  const batch = await stock(farm);
+  await app.open(farm);
+  await app.tap(/^Deaths, Pond 1/);
+  await app.fill({ 'Dead fish': '12' });
+  await app.save();
+  await expect.poll(async () => (await farm.batch(batch)).count_current).toBe(9988);
 });
 
 test('Today draws only the units in view, and finds any by name', async ({ app, farm, page }) => {
