@@ -3,6 +3,9 @@ import { addLot, addTable, onHand } from '../backend/src/feed/__tests__/fixtures
 import type { FarmCaller } from '../backend/testing/client';
 import { ago, dayAgo, eventInput, expect, test } from './support';
 
+// Whole cards, so that an alert that starts with the same name is not taken for them.
+const [POND, LOT] = [/^Pond 1 .*Tilapia/, /^Starter .*pellets/];
+
 /** 50 kg of fish in Pond 1, which the usual table feeds 2.5 kg a day. */
 const stock = (farm: FarmCaller) => farm.stock(ago(5), 10_000, 5);
 const feedings = (farm: FarmCaller, batch: string) => farm.timeline(batch, '?types=feeding');
@@ -17,7 +20,7 @@ test('check 3: a feeding over the stock is refused, and the stock stays', async 
   await app.save();
 
   await app.tab('Today');
-  await app.tap(/^Pond 1/);
+  await app.tap(POND);
   await app.fill({ 'Feed given': '25' });
   await app.tap('Save');
   await app.sees('The lot has only 20 kg in stock');
@@ -68,20 +71,20 @@ test('check 7: a feeding logged offline is pending, then syncs once', async ({ a
   await app.open(farm);
   await app.sees('2.5 kg to give');
   await context.setOffline(true);
-  await app.tap(/^Pond 1/);
+  await app.tap(POND);
   await expect(app.input('Feed given')).toHaveValue('2.5');
   await app.save();
-  await expect(app.button(/^Pond 1/)).toContainText(/Pending.*2\.5\skg logged of 2\.5\skg/);
+  await expect(app.button(POND)).toContainText(/Pending.*2\.5\skg logged of 2\.5\skg/);
   await app.isAccessible();
   await app.tab('Warehouse');
-  await expect(app.button(/^Starter/)).toContainText(/Pending.*17\.5\skg/);
+  await expect(app.button(LOT)).toContainText(/Pending.*17\.5\skg/);
   expect(await feedings(farm, batch)).toEqual([]);
 
   // The server's first answer is lost, so the phone sends the feeding again.
   await page.route('**/sync', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await context.setOffline(false);
-  await expect(app.button(/^Starter/)).not.toContainText('Pending', { timeout: 20_000 });
-  await expect(app.button(/^Starter/)).toContainText(/17\.5\skg/);
+  await expect(app.button(LOT)).not.toContainText('Pending', { timeout: 20_000 });
+  await expect(app.button(LOT)).toContainText(/17\.5\skg/);
   expect((await feedings(farm, batch)).map(({ payload }) => payload.kg)).toEqual([2.5]);
   expect(await onHand(farm, lot)).toBe(17.5);
 });
@@ -89,7 +92,7 @@ test('check 7: a feeding logged offline is pending, then syncs once', async ({ a
 test('a feeding that turned red for stock is sent again after a receipt', async ({ app, farm, page, context }) => {
   const [batch, lot] = [await stock(farm), await addLot(farm, 3)];
   await app.open(farm);
-  await app.tap(/^Pond 1/);
+  await app.tap(POND);
   await context.setOffline(true);
   await app.fill({ 'Feed given': '2' });
   await app.save();
@@ -114,7 +117,7 @@ test('a feeding that turned red for stock is sent again after a receipt', async 
 test('too much feed from an expired lot asks first, and a correction returns the rest', async ({ app, farm }) => {
   const [batch, lot] = [await stock(farm), await addLot(farm, 20, { expiry: dayAgo(2) }), await addTable(farm)];
   await app.open(farm);
-  await app.tap(/^Pond 1/);
+  await app.tap(POND);
   await app.fill({ 'Feed given': '4' });
   await app.sees('60 % over the projection');
   await app.tap('Save');
@@ -138,7 +141,7 @@ test('too much feed from an expired lot asks first, and a correction returns the
   await app.choose('Expired');
   await app.isAccessible();
   await app.save();
-  await app.tap(/^Starter/);
+  await app.tap(LOT);
   await app.sees(/^Back from/);
   await app.sees('−17 kg');
   await app.isAccessible();
@@ -164,7 +167,7 @@ test('Today draws only the units in view, and finds any by name', async ({ app, 
   await farm.post('/sync', { records });
   await addTable(farm);
   await app.open(farm);
-  await app.sees('0 of 200 batches fed');
+  await app.sees('0 of 200 batches done');
   await app.sees('of 50 kg projected');
   expect(await page.getByRole('button', { name: /^Pond/ }).count()).toBeLessThan(30);
   await app.fill({ 'Find a unit or batch': 'pond 187' });

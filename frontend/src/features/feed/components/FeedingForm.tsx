@@ -105,7 +105,7 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
           value: id,
           label: [product, format.kg(kg_on_hand), format.day(expiry)].join(' · '),
         }))}
-        hint={t('feed.feeding.lotHint')}
+        hint={lot && t('feed.feeding.lotHint', { mm: format.number(lot.pellet_mm, 2), day: format.day(lot.expiry) })}
       />
       {lot && isExpired(lot, day) && (
         <Notice tone="warning" text={t('refusals.lotExpired', { day: format.day(lot.expiry) })} />

@@ -57,14 +57,16 @@ export function StopCard({ stop, now }: { stop: Stop; now: Instant }): ReactElem
           onPress={() => navigation.navigate('FeedingForm', { batchId: batch.id })}
           className="flex-1 gap-2 p-4 active:bg-tint"
         >
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1">
-              <Text variant="section">{unit?.name}</Text>
-              <Text variant="small" tone="muted">
-                {[batch.code, species, format.grams(avg_weight_g)].join(' · ')}
+          <View>
+            <View className="flex-row items-start gap-2">
+              <Text variant="section" className="flex-1">
+                {unit?.name}
               </Text>
+              <Icon name={isFed ? 'checkmark-circle' : 'add-circle-outline'} size={26} />
             </View>
-            <Icon name={isFed ? 'checkmark-circle' : 'add-circle-outline'} size={28} />
+            <Text variant="small" tone="muted">
+              {[batch.code, species, format.grams(avg_weight_g)].join(' · ')}
+            </Text>
           </View>
           {(hold || isPending) && (
             <View className="flex-row flex-wrap gap-2">
