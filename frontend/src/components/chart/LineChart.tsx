@@ -73,7 +73,7 @@ function placeMarks(marks: Mark[], toLeft: (x: number) => number): { left: numbe
     .map(({ x, icon }) => {
       const left = toLeft(x);
       if (left < free) return { left };
-      free = left + MARK_SIZE - 2;
+      free = left + MARK_SIZE - 3;
       return { left, icon };
     });
 }

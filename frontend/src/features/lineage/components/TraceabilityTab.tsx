@@ -44,7 +44,7 @@ function TraceActions({ batch }: { batch: Batch }): ReactElement {
       onPress: () => navigation.push('TraceCodes', { batchId: batch.id }),
     },
     {
-      icon: 'git-network-outline',
+      icon: 'megaphone-outline',
       label: t('screens.Recall'),
       detail: t('lineage.recallHint'),
       onPress: () => navigation.push('Recall', { batchId: batch.id }),
