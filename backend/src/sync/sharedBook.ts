@@ -8,6 +8,7 @@ import {
   type Place,
   type SharedBook,
 } from '@aquafarm/domain';
+import { breachesOf } from '../batches/breaches';
 import { checkpointBefore, codesOf, eventsFrom, feedingsOf, linesOf, placeIs } from '../batches/queries';
 import { batchOfRow } from '../batches/rows';
 import type { Db } from '../db/schema';
@@ -33,5 +34,6 @@ export async function sharedBook(db: Db, id: string, from?: Place): Promise<Shar
     db,
     named.filter((other) => other !== id),
   );
-  return { batch, opening, lines, rev: row.rev, codes };
+  const breaches = batch.health.length && batch.state.totals.harvested ? await breachesOf(db, [id]) : [];
+  return { batch, opening, lines, rev: row.rev, codes, breaches };
 }

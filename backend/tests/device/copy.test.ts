@@ -143,6 +143,11 @@ test('an entry older than the phone’s book is queued unjudged, or judged once 
   const { phone, batch } = await pond(150);
   const late = deaths(batch, ago(200), 900);
   assert.equal(phone.device.preview([late])[0].outcome, 'unknown');
+  await phone.signal(false);
+  await phone.enter(late);
+  assert.deepEqual([phone.count(batch), phone.device.isCounted(recordId(late))], [850, false]);
+  await phone.device.discard([recordId(late)]);
+  await phone.signal(true);
   await phone.device.fetchBook(batch, ago(200));
   assert.equal((phone.device.preview([late])[0] as any).refusal.code, 'breaks_later_event');
 });

@@ -1,3 +1,4 @@
+import { asFeeding, costOf } from '../feed/feeding';
 import { feedLotsAfter } from '../feed/onDevice';
 import { batchStartedBy, batchesOf, toLedgerEvent, type LedgerEvent } from '../ledger/events';
 import { eventsOf, type Change } from '../ledger/guards';
@@ -32,7 +33,9 @@ export function changeOf(copy: FarmCopy, record: OutboxRecord, user_id: string):
   if (record.path === '/event-deletions') return { remove };
   const entering = { user_id, now: record.entered_at, seq: FIRST_PENDING_SEQ + record.order };
   const add = { ...toLedgerEvent(record.body, entering, remove), pending: record.stored_rev === undefined };
-  return { add, remove };
+  const feeding = asFeeding(add);
+  const lot = feeding && copy.feed_lots[feeding.payload.feed_lot_id];
+  return { add: lot ? { ...add, cost: costOf(feeding, lot, asFeeding(remove)) } : add, remove };
 }
 
 function isCovered(copy: FarmCopy, change: Change): boolean {

@@ -3,6 +3,7 @@ import type { User } from '../accounts/schemas';
 import { DAY_MS, shiftInstant, type Instant } from '../days';
 import type { Farm, Unit } from '../farms/schemas';
 import type { FeedLot, FeedTable } from '../feed';
+import type { BreachedHarvest } from '../history/breaches';
 import type { Book } from '../ledger/book';
 import type { RefusalBody } from '../refusal';
 
@@ -25,6 +26,8 @@ export interface SharedBook extends Book {
   rev: number;
   /** The codes of the other batches that the book names. */
   codes: Record<string, string>;
+  /** Its harvests that fell inside a hold, however old. */
+  breaches?: BreachedHarvest[];
 }
 
 /** The query of `GET /farms/:id/changes`: what the phone has. */

@@ -87,7 +87,15 @@ const FARMS: RouteCase[] = [
   ['POST /farms', 'account', () => ({ body: FARM })],
   ['GET /farms/:id', PROFILES, (w) => ({ id: w.farm_id })],
   ['PATCH /farms/:id', ADMIN, (w) => ({ id: w.farm_id, body: FARM })],
-  ['GET /farms/:id/changes', PROFILES, (w) => ({ id: w.farm_id, query: { since: 1, first: 2 } })],
+  ['GET /farms/:id/standing', PROFILES, (w) => ({ id: w.farm_id })],
+  [
+    'GET /farms/:id/changes',
+    PROFILES,
+    (w) => ({
+      id: w.farm_id,
+      query: { since: 1, first: 2, limit: 5, profile: 'admin', witness: w.parent, witness_at: ago(1) },
+    }),
+  ],
   ['POST /units', ADMIN, ({ farm_id }) => ({ body: { farm_id, ...UNIT } })],
   ['GET /units', PROFILES, farmList],
   ['PUT /units/:id', ADMIN, (w) => ({ id: w.unit, body: UNIT })],

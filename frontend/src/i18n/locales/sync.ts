@@ -25,6 +25,7 @@ export const en = {
   status: { red: 'Refused', waiting: 'Waiting', pending: 'Pending' },
   waitsFor: 'It goes once this is fixed: {{title}} · {{place}}.',
   unanswered: 'Sent, with no answer yet. It goes again by itself, and counts only once.',
+  uncounted: 'Not in the figures yet: only the server can check this one.',
   action: { fix: 'Fix', edit: 'Edit', resend: 'Send again', discard: 'Discard' },
   discard: {
     title: 'Discard this record?',
@@ -44,9 +45,6 @@ export const en = {
   reading: 'Water reading',
   move: { receipt: 'Feed received', adjust: 'Stock adjustment' },
   damaged: 'Damaged record',
-  allFish: 'All the fish',
-  to: 'to {{place}}',
-  from: 'from {{day}}',
   measured: {
     temp_c: '{{value}} °C',
     do_mgl: 'O₂ {{value}} mg/L',
@@ -85,6 +83,7 @@ export const fr: typeof en = {
   status: { red: 'Refusée', waiting: 'Retenue', pending: 'En attente' },
   waitsFor: 'Elle partira après la correction de : {{title}} · {{place}}.',
   unanswered: 'Envoyée, encore sans réponse. Elle repartira seule et ne comptera qu’une fois.',
+  uncounted: 'Pas encore dans les chiffres : seul le serveur peut la vérifier.',
   action: { fix: 'Corriger', edit: 'Modifier', resend: 'Renvoyer', discard: 'Supprimer' },
   discard: {
     title: 'Supprimer cette saisie ?',
@@ -106,9 +105,6 @@ export const fr: typeof en = {
   reading: 'Mesure de l’eau',
   move: { receipt: 'Réception d’aliment', adjust: 'Ajustement du stock' },
   damaged: 'Saisie endommagée',
-  allFish: 'Tous les poissons',
-  to: 'vers {{place}}',
-  from: 'à partir du {{day}}',
   measured: {
     temp_c: '{{value}} °C',
     do_mgl: 'O₂ {{value}} mg/L',

@@ -2,6 +2,7 @@ import { recordId, recordsBuiltOn, type Standing } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge, Button, ListCard, Notice, Text, useConfirm, type IconName, type Tone } from '@/components';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useRefusalText } from '@/hooks/useRefusalText';
@@ -23,10 +24,18 @@ export function RecordCard({ record, status, waitsFor }: Standing): ReactElement
   const navigation = useNavigation();
   const [device, confirm, attempt] = [useDevice(), useConfirm(), useAttempt()];
   const [summarize, refusalText] = [useRecordSummary(), useRefusalText()];
-  const { icon, title, subtitle, facts } = summarize(record);
+  const { icon, title, subtitle, facts, remark } = summarize(record);
   const [id, form, { tone }] = [recordId(record), formOfRecord(record), LOOKS[status]];
   const canEdit = useCan(ABILITY_FOR[form ?? 'Outbox']) && status !== 'waiting' && !record.sent;
-  const named = [title, facts, subtitle].filter(Boolean).join(' · ');
+  const named = [facts || title, subtitle].filter(Boolean).join(' · ');
+  const blocker = waitsFor && summarize(waitsFor);
+  const explanation = [
+    blocker && t('sync.waitsFor', { title: blocker.title, place: blocker.subtitle }),
+    record.sent && t('sync.unanswered'),
+    status === 'pending' && !device.isCounted(id) && t('sync.uncounted'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   const discard = async (): Promise<void> => {
     const built = recordsBuiltOn(device.state.records, id).map(recordId);
@@ -61,22 +70,24 @@ export function RecordCard({ record, status, waitsFor }: Standing): ReactElement
         </>
       }
     >
-      {facts ? <Text variant="strong">{facts}</Text> : null}
+      <View>
+        <Text variant="strong">{facts}</Text>
+        {remark ? (
+          <Text variant="small" tone="muted">
+            {remark}
+          </Text>
+        ) : null}
+      </View>
       {status === 'red' && record.refusal ? (
         <Notice tone="error" title={t('sync.status.red')} text={refusalText(record.refusal)} />
       ) : (
         <Badge {...LOOKS[status]} label={t(`sync.status.${status}`)} />
       )}
-      {waitsFor && (
+      {explanation ? (
         <Text variant="small" tone="muted">
-          {t('sync.waitsFor', { title: summarize(waitsFor).title, place: summarize(waitsFor).subtitle })}
+          {explanation}
         </Text>
-      )}
-      {record.sent && (
-        <Text variant="small" tone="muted">
-          {t('sync.unanswered')}
-        </Text>
-      )}
+      ) : null}
     </ListCard>
   );
 }

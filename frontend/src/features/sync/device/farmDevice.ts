@@ -80,6 +80,11 @@ export class FarmDevice {
     return tryEntries(this.overlay, this.outbox, entries, this.setup.now());
   }
 
+  /** False for a pending record that the figures lack, such as one older than the phone's book. */
+  isCounted(id: string): boolean {
+    return !this.overlay?.lay(this.outbox.records).misfits.has(id);
+  }
+
   /** The one write path, online or not. The entries are on disk when it resolves. */
   async enter(entries: Entry[]): Promise<Entered> {
     const index = entries.findIndex((entry) => JSON.stringify(entry).length > MAX_ENTRY_CHARS);

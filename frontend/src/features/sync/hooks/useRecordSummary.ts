@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components';
 import { EVENT_ICONS } from '@/constants/icons';
+import { useEventWords, type EventWords } from '@/features/batches/hooks/useEventWords';
 import { useFormat } from '@/hooks/useFormat';
 import type { Format } from '@/i18n/format';
 import { useFarm } from '@/store/hooks';
@@ -15,46 +16,19 @@ export interface RecordSummary {
   subtitle: string;
   /** What was entered. */
   facts: string;
+  remark?: string;
 }
 
 interface Words {
   t: TFunction;
   format: Format;
   farm: FarmCopy;
+  events: EventWords;
 }
 
 type Part = string | undefined;
 
 const joined = (parts: Part[]): string => parts.filter(Boolean).join(' · ');
-
-function factsOf(event: Happening, { t, format, farm }: Words): Part[] {
-  const fish = (count: number): string => t('common.fish', { count });
-  const { type, payload } = event;
-  switch (type) {
-    case 'stocking':
-      return [fish(payload.count), format.grams(payload.avg_weight_g), payload.species];
-    case 'sampling':
-      return [fish(payload.sample_count), format.grams(payload.total_weight_g / payload.sample_count)];
-    case 'mortality':
-      return [fish(payload.count), t(`common.cause.${payload.cause as 'unknown'}`, { defaultValue: payload.cause })];
-    case 'harvest':
-      return [fish(payload.count), format.kg(payload.total_kg)];
-    case 'recount':
-      return [fish(payload.count)];
-    case 'feeding':
-      return [format.kg(payload.kg), farm.feed_lots[payload.feed_lot_id]?.product];
-    case 'health':
-      return [payload.product, t('sync.from', { day: format.day(payload.start) })];
-    case 'transfer': {
-      const isMerge = payload.mode === 'merge';
-      const place = isMerge
-        ? farm.books[payload.target_batch_id]?.batch.code
-        : farm.units[payload.target_unit_id]?.name;
-      const count = 'count' in payload && payload.count;
-      return [count ? fish(count) : t('sync.allFish'), place && t('sync.to', { place })];
-    }
-  }
-}
 
 function summaryOfEvent(event: Happening, change: 'new' | 'correction' | 'deletion', words: Words): RecordSummary {
   const { t, format, farm } = words;
@@ -67,7 +41,8 @@ function summaryOfEvent(event: Happening, change: 'new' | 'correction' | 'deleti
     icon: change === 'deletion' ? 'trash-outline' : EVENT_ICONS[kind],
     title: t(`sync.change.${change}`, { what: t(`common.eventType.${kind}`) }),
     subtitle: joined([code, farm.units[unitId ?? '']?.name, when]),
-    facts: joined(factsOf(event, words)),
+    facts: words.events.sentence(event),
+    remark: words.events.remark(event),
   };
 }
 
@@ -85,12 +60,12 @@ function summaryOf(record: OutboxRecord, words: Words): RecordSummary {
   }
   const { kind, kg, reason, feed_lot_id } = record.body;
   const subtitle = placed(farm.feed_lots[feed_lot_id]?.product, record.entered_at);
-  return { icon: 'cube-outline', title: t(`sync.move.${kind}`), subtitle, facts: joined([format.kg(kg), reason]) };
+  return { icon: 'cube-outline', title: t(`sync.move.${kind}`), subtitle, facts: format.kg(kg), remark: reason };
 }
 
 export function useRecordSummary(): (record: OutboxRecord) => RecordSummary {
   const { t } = useTranslation();
-  const words = { t, format: useFormat(), farm: useFarm() };
+  const words = { t, format: useFormat(), farm: useFarm(), events: useEventWords() };
   return (record) => {
     try {
       return summaryOf(record, words);
