@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { useConfirm } from '../Confirm';
 import { Notice, type WayOut } from '../Notice';
 import { Text } from '../Text';
+import { useFocusInView } from './useFocusInView';
 import type { SchemaForm } from './useSchemaForm';
 import { useSubmit, type Save } from './useSubmit';
 
@@ -36,6 +37,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const { bottom } = useSafeAreaInsets();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { submit, isBusy, isSaved, failure } = useSubmit(form, save);
+  const focusInView = useFocusInView();
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
 
@@ -56,7 +58,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     <FormProvider {...form}>
       <View ref={frame} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))} className="flex-1">
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top - bottom} className="flex-1">
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView {...focusInView} keyboardShouldPersistTaps="handled">
             <View className="w-full max-w-3xl gap-4 self-center p-4">{children}</View>
           </ScrollView>
           <View className="border-t border-line bg-white" style={{ paddingBottom: bottom }}>

@@ -4,6 +4,7 @@ export const en = {
   notSaved: 'Not saved. The reason is above the button.',
   onlyServer:
     'This goes further back than the records on this device, so only the server can check it. You can still save.',
+  alreadySent: 'This entry has just reached the server. To change it, correct it from the timeline.',
   averageWeight: 'Average weight',
   remove: 'Remove {{title}}',
   choice: {
@@ -137,7 +138,7 @@ export const en = {
     finalShared: 'This empties this batch alone. Harvest {{others}} separately.',
     buyer: 'Buyer',
     offline:
-      'No signal. Holds are known only as of the last sync ({{when}}). Ask whether these fish have been treated since.',
+      'No signal. Holds are known only as of the last sync: ask whether these fish have been treated since. {{synced}}.',
   },
   recount: {
     count: 'Fish counted',
@@ -171,6 +172,7 @@ export const fr: typeof en = {
   notSaved: 'Non enregistré. La raison figure au-dessus du bouton.',
   onlyServer:
     'Cela remonte plus loin que les saisies de cet appareil : seul le serveur peut le vérifier. Vous pouvez enregistrer.',
+  alreadySent: 'Cette saisie vient d’arriver au serveur. Pour la modifier, corrigez-la depuis l’historique.',
   averageWeight: 'Poids moyen',
   remove: 'Retirer {{title}}',
   choice: {
@@ -307,7 +309,7 @@ export const fr: typeof en = {
     finalShared: 'Seul ce lot est vidé. Récoltez {{others}} à part.',
     buyer: 'Acheteur',
     offline:
-      'Pas de réseau. Les blocages ne sont connus qu’à la dernière synchronisation ({{when}}). Demandez si ces poissons ont été traités depuis.',
+      'Pas de réseau. Les blocages ne sont connus qu’à la dernière synchronisation : demandez si ces poissons ont été traités depuis. {{synced}}.',
   },
   recount: {
     count: 'Poissons comptés',

@@ -65,6 +65,8 @@ function Figures({ preview, remark }: { preview: Preview; remark?: string }): Re
 export function LiveResult({ preview, headline, remark }: ResultWords & { preview: Preview }): ReactElement {
   const { t } = useTranslation();
   if (preview.isUnknown) return <Notice title={headline ?? remark} text={t('entry.onlyServer')} />;
+  // A queued record can reach the server while its form is open.
+  if (!preview.verdicts.length) return <Notice text={t('entry.alreadySent')} />;
   return (
     <>
       {headline ? <ResultCard text={headline} detail={remark} /> : <Figures preview={preview} remark={remark} />}

@@ -5,8 +5,9 @@ import type { InferType } from 'yup';
 import { Notice } from '@/components';
 import { CheckField, NumberField, Pair, PillField, TextField } from '@/components/forms';
 import { HoldNotice } from '@/features/batches/components/holds';
+import { useSyncedText } from '@/features/sync/hooks/useSyncedText';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector, useOnline } from '@/store/hooks';
+import { useOnline } from '@/store/hooks';
 import { BatchFrame } from '../components/BatchFrame';
 import { useEntryScope } from '../components/entryScreen';
 import { batchesAt, useBatchForm } from '../hooks/useBatchForm';
@@ -33,11 +34,9 @@ const gramsEach = ({ total_kg, count }: Payloads['harvest']): number => (total_k
 /** A colleague may have entered a treatment that this device has not heard of. */
 function OfflineNote(): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const syncedAt = useAppSelector((state) => state.device.syncedAt);
+  const synced = useSyncedText();
   if (useOnline()) return null;
-  const when = syncedAt ? format.moment(syncedAt) : format.number(null);
-  return <Notice tone="warning" icon="cloud-offline-outline" text={t('entry.harvest.offline', { when })} />;
+  return <Notice tone="warning" icon="cloud-offline-outline" text={t('entry.harvest.offline', { synced })} />;
 }
 
 export function HarvestForm(): ReactElement {
