@@ -21,6 +21,7 @@ const SUITES = {
   async api() {
     await buildServer();
     nodeTests('backend');
+    if (!filters.length) nodeTests('demo');
   },
   async postgres() {
     if (findPostgres()) return nodeTests('backend/src', { TEST_DATABASE_URL: (await startPostgres()).url });

@@ -65,4 +65,7 @@ void i18next.use(initReactI18next).init({
   initAsync: false,
 });
 
+// The built-in format takes a sentence's other values for Intl options, and fails on one named `unit`.
+i18next.services.formatter?.addCached('number', (language) => new Intl.NumberFormat(language).format);
+
 export { i18next };
