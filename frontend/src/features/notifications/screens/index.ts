@@ -1,3 +1,4 @@
 import type { ScreenSet } from '@/navigation/routes';
+import { NotificationsScreen } from './NotificationsScreen';
 
-export const screens: ScreenSet = {};
+export const screens: ScreenSet = { Notifications: NotificationsScreen };

@@ -1,0 +1,88 @@
+import { DAY_MS, breachOf, safeRange, type WaterLine, type WaterParam, type WaterSeries } from '@aquafarm/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, LineChart, Text, type Series } from '@/components';
+import { colors, seriesColors } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { formatMeasure } from '../measures';
+
+const originOf = (line: WaterLine): string => line.sensor_id ?? line.source;
+const toInstant = (ms: number): string => new Date(ms).toISOString();
+
+/** A source has the same colour on every chart. */
+function colorOf(line: WaterLine, { lines }: WaterSeries): string | undefined {
+  return seriesColors[[...new Set(lines.map(originOf))].indexOf(originOf(line)) % seriesColors.length];
+}
+
+function axisPattern(spanMs: number): string {
+  return spanMs < 2 * DAY_MS ? 'EEE' : spanMs < 90 * DAY_MS ? 'd MMM' : 'MMM yyyy';
+}
+
+/** One parameter: its latest value, then a line for each source between the limits of the alert rules. */
+export function ParamChart({ param, water }: { param: WaterParam; water: WaterSeries }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t(`water.param.${param}`);
+  const sources = water.lines
+    .filter((line) => line.param === param)
+    .map((line): Series => ({
+      label: t(`water.source.${line.source}`, { name: line.sensor_name ?? '' }),
+      color: colorOf(line, water),
+      points: line.points.map(([x, y]) => ({ x, y })),
+    }));
+  const points = sources.flatMap(({ label, points: own }) => own.map((point) => ({ ...point, label })));
+  if (!points.length) {
+    return (
+      <Card title={title}>
+        <Text variant="small" tone="muted">
+          {t('water.notMeasured')}
+        </Text>
+      </Card>
+    );
+  }
+
+  const show = (value: number): string => formatMeasure(format, param, value);
+  const latest = points.reduce((newest, point) => (point.x > newest.x ? point : newest));
+  const values = points.map(({ y }) => y);
+  const extremes = { low: show(Math.min(...values)), high: show(Math.max(...values)) };
+  const range = safeRange(water.rules, param);
+  const breach = breachOf(range, latest.y);
+  const [from, to] = [Date.parse(water.from), Date.parse(water.to)];
+  const limits = (['min', 'max'] as const).flatMap((end): Series[] => {
+    const y = range[end];
+    if (y === null) return [];
+    const ends = [from, to].map((x) => ({ x, y }));
+    return [{ label: `${t(`water.${end}`)} ${show(y)}`, color: colors.error, dashed: true, points: ends }];
+  });
+  const formatX = (ms: number): string => {
+    const day = format.dayOf(toInstant(ms), axisPattern(to - from));
+    return to - from < 2 * DAY_MS ? `${day} ${format.time(toInstant(ms))}` : day;
+  };
+
+  return (
+    <Card
+      title={title}
+      edge={breach ? 'error' : undefined}
+      action={
+        <Text variant="heading" tone={breach ? 'error' : 'green'}>
+          {show(latest.y)}
+        </Text>
+      }
+    >
+      <View className="-mt-2 gap-1">
+        <Text variant="small" tone="muted">{`${format.moment(toInstant(latest.x))} · ${latest.label}`}</Text>
+        {breach && <Badge tone="error" icon="alert-circle" label={t(`water.side.${breach.side}`)} />}
+      </View>
+      <LineChart
+        summary={t('water.chartSummary', { param: title, latest: show(latest.y), ...extremes })}
+        series={[...sources, ...limits]}
+        formatX={formatX}
+        coverX={[from, to]}
+        height={130}
+        legend
+      />
+      {points.length > 1 && <Text variant="small">{t('water.extremes', extremes)}</Text>}
+    </Card>
+  );
+}
