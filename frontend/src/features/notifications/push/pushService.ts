@@ -28,7 +28,7 @@ export function createPollingPush(store: AppStore, userId: string): PushService 
         if (!data || data === last) return;
         last = data;
         inTurn = inTurn
-          .then(() => takeUnannounced(userId, data.items))
+          .then(() => takeUnannounced(userId, data))
           .then((alerts) => (alerts.length ? handler(alerts) : undefined))
           .catch(console.warn);
       });

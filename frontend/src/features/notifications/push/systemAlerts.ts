@@ -58,8 +58,8 @@ async function checkInBackground(): Promise<void> {
   const store = await openStore();
   const { account, farmId } = store.getState().session;
   if (!account) return;
-  const { items } = await sendAsUser(store)<Unread>({ url: '/notifications/unread' });
-  await systemAlerts.show(await takeUnannounced(account.user.id, items), farmId);
+  const unread = await sendAsUser(store)<Unread>({ url: '/notifications/unread' });
+  await systemAlerts.show(await takeUnannounced(account.user.id, unread), farmId);
 }
 
 // Both stand at the top level, because the system may start the app with no screen.

@@ -14,7 +14,9 @@ import { UnsentReading } from '../components/UnsentReading';
 import { useUnsentReadings } from '../hooks/useUnsentReadings';
 import { useWaterSeriesQuery } from '../store/waterApi';
 
-const PERIODS = ['1', '7', '30', '365'] as const;
+const DAYS_IN = { day: 1, week: 7, month: 30, year: 365 };
+type Period = keyof typeof DAYS_IN;
+const PERIODS = Object.keys(DAYS_IN) as Period[];
 /** Sensors do not move the farm's revision, so their readings are asked for. */
 const POLL_MS = 60_000;
 
@@ -47,10 +49,10 @@ function UnitWater({
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useOnline();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('7');
+  const [period, setPeriod] = useState<Period>('week');
   const unsent = useUnsentReadings(unit.id);
   const query = useWaterSeriesQuery(
-    { unitId: unit.id, days: Number(period) },
+    { unitId: unit.id, days: DAYS_IN[period] },
     { pollingInterval: useIsFocused() ? POLL_MS : 0, refetchOnMountOrArgChange: true },
   );
   const { currentData: water, refetch } = query;
