@@ -67,7 +67,7 @@ function UnitWater({
         value={unit.id}
         onChange={(unitId) => navigation.setParams({ unitId })}
       />
-      <Pills
+      <Pills<Period>
         label={t('water.period')}
         options={PERIODS.map((value) => ({ value, label: t(`water.periods.${value}`) }))}
         value={period}
