@@ -12,7 +12,13 @@ const toInstant = (ms: number): string => new Date(ms).toISOString();
 
 /** A source has the same colour on every chart. */
 function colorOf(line: WaterLine, { lines }: WaterSeries): string | undefined {
-  return seriesColors[[...new Set(lines.map(originOf))].indexOf(originOf(line)) % seriesColors.length];
+  return seriesColors[[...new Set(['manual', ...lines.map(originOf)])].indexOf(originOf(line)) % seriesColors.length];
+}
+
+/** From the unit's first reading in the period, so that a young farm's year is not one smear at the right edge. */
+function timeAxis({ lines, to }: WaterSeries): [from: number, to: number] {
+  const end = Date.parse(to);
+  return [Math.min(end - DAY_MS, ...lines.map(({ points }) => points[0]?.[0] ?? end)), end];
 }
 
 function axisPattern(spanMs: number): string {
@@ -48,7 +54,7 @@ export function ParamChart({ param, water }: { param: WaterParam; water: WaterSe
   const extremes = { low: show(Math.min(...values)), high: show(Math.max(...values)) };
   const range = safeRange(water.rules, param);
   const breach = breachOf(range, latest.y);
-  const [from, to] = [Date.parse(water.from), Date.parse(water.to)];
+  const [from, to] = timeAxis(water);
   const limits = (['min', 'max'] as const).flatMap((end): Series[] => {
     const y = range[end];
     if (y === null) return [];

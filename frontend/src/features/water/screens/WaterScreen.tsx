@@ -1,4 +1,12 @@
-import { WATER_PARAMS, recordId, type Unit, type WaterSeries } from '@aquafarm/domain';
+import {
+  WATER_PARAMS,
+  breachOf,
+  recordId,
+  safeRange,
+  type Unit,
+  type WaterParam,
+  type WaterSeries,
+} from '@aquafarm/domain';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +28,16 @@ const PERIODS = Object.keys(DAYS_IN) as Period[];
 /** Sensors do not move the farm's revision, so their readings are asked for. */
 const POLL_MS = 60_000;
 
-/** What was measured comes first. */
+/** What is out of range now comes first, and what was not measured last. */
+function rankOf(param: WaterParam, { lines, rules }: WaterSeries): number {
+  const lasts = lines.filter((line) => line.param === param).flatMap((line) => line.points.slice(-1));
+  const [latest] = lasts.sort((a, b) => b[0] - a[0]);
+  return !latest ? 2 : breachOf(safeRange(rules, param), latest[1]) ? 0 : 1;
+}
+
 const Charts = memo(function Charts({ water }: { water: WaterSeries }): ReactElement[] {
-  const measured = WATER_PARAMS.filter((param) => water.lines.some((line) => line.param === param));
-  return [...new Set([...measured, ...WATER_PARAMS])].map((param) => (
-    <ParamChart key={param} param={param} water={water} />
-  ));
+  const params = [...WATER_PARAMS].sort((a, b) => rankOf(a, water) - rankOf(b, water));
+  return params.map((param) => <ParamChart key={param} param={param} water={water} />);
 });
 
 function NoReadings({ lastAt, log }: { lastAt: string | null; log: WayOut }): ReactElement {
