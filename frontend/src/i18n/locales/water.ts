@@ -135,7 +135,7 @@ export const fr: typeof en = {
   noRules: 'Aucune règle d’alerte',
   noRulesHint:
     'Fixez un seuil, par exemple l’oxygène sous 4 mg/L : l’équipe est prévenue dès qu’une mesure le franchit.',
-  rulesApply: 'Les règles valent pour toutes les unités, capteurs et mesures manuelles compris.',
+  rulesApply: 'Les règles valent pour toutes les unités, que la mesure soit manuelle ou vienne d’un capteur.',
   parameter: 'Paramètre',
   min: 'Minimum',
   max: 'Maximum',
