@@ -93,7 +93,7 @@ const FARMS: RouteCase[] = [
     PROFILES,
     (w) => ({
       id: w.farm_id,
-      query: { since: 1, first: 2, limit: 5, profile: 'admin', witness: w.parent, witness_at: ago(1) },
+      query: { since: 1, first: 2, limit: 5, profile: 'admin', witness: w.harvest, witness_at: ago(1) },
     }),
   ],
   ['POST /units', ADMIN, ({ farm_id }) => ({ body: { farm_id, ...UNIT } })],

@@ -126,6 +126,12 @@ async function tryTheOtherFarm(routeCase: RouteCase) {
   for (const slot of idSlots) {
     const theirId = valueAt(foreign, slot);
     const mixed = withValue(own, slot, usedTwinOf.get(theirId) ?? theirId);
+    if (slot.at(-1) === 'witness') {
+      // An unknown witness asks for a fresh copy, and another farm's event must count as unknown.
+      const unknown = await attempt(ours.farm, route, withValue(own, slot, randomUUID()), [200]);
+      assert.deepEqual((await attempt(ours.farm, route, mixed, [200])).body, unknown.body);
+      continue;
+    }
     await attempt(ours.farm, route, mixed, [404]);
     // Even someone who belongs to both farms cannot tie one's records to the other's.
     if (references.length > 1 && !route.startsWith('GET')) await attempt(adminOfBoth, route, mixed, [404]);
