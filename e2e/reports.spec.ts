@@ -28,7 +28,7 @@ test('check 5: from 5 g to 15 g in ten days on 30 kg of feed is an ADG of 1.0 g/
   await app.seesFigure('ADG', '1.0 g/day');
   await app.seesFigure('FCR', '0.3');
   await app.seesFigure('SGR', '10.99 %/day');
-  await app.seesFigure('Feed cost', '45');
+  await app.seesFigure('Feed cost', '45.00');
 
   await app.choose('Dates');
   await app.pickDay('To', dayAgo(5));
@@ -45,9 +45,10 @@ test('a batch’s CSV and PDF hold its figures and events, and typed text stays 
   const lines = readFileSync(await download.path(), 'utf8').split('\r\n');
   expect(lines[0]).toMatch(/^\ufeffFarm,From,To,Batch,Species,FCR,/);
   expect(lines[1]).toBe(`Lake Side,,,T-1,Tilapia <b>é,0.3,0.3,1,10.9861,100,100,30,45,${dayAgo(12)},5,${dayAgo(2)},15`);
+  const stocking = '10,000 fish stocked in Pond 1 at 5\u00a0g · Tilapia <b>é · from Lac, ""Nord""';
   const author = farm.session.user.email;
   expect(lines.slice(4)).toEqual([
-    `${dayAgo(12)},00:00,T-1,Stocking,10000,50,"Pond 1 · Lac, ""Nord""",10000,5,"'=1+1\nnext",${author}`,
+    `${dayAgo(12)},00:00,T-1,Stocking,10000,50,"${stocking}",10000,5,"'=1+1\nnext",${author}`,
     `${dayAgo(12)},09:00,T-1,Sampling,100,0.5,,10000,5,,${author}`,
     `${dayAgo(7)},09:00,T-1,Feeding,,30,Grower,10000,5,,${author}`,
     `${dayAgo(2)},09:00,T-1,Sampling,100,1.5,,10000,15,,${author}`,

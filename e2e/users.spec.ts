@@ -68,7 +68,7 @@ test('a new profile reaches a phone that is open, with the records that it may n
     profile: 'feeder',
   });
   await app.tap('Units');
-  await app.sees('Pond 1');
+  await app.sees('T-1 · Tilapia');
 });
 
 test('the password and the farm’s settings can be changed', async ({ app, farm }) => {

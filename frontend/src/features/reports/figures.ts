@@ -37,7 +37,7 @@ export function figuresOf(indices: FarmIndices, names: FigureName[], { t, format
     survival_pct: format.percent(indices.survival_pct, DECIMALS.survival_pct),
     gain_kg: format.kg(indices.gain_kg),
     feed_kg: format.kg(indices.feed_kg),
-    feed_cost: format.number(indices.feed_cost, DECIMALS.feed_cost),
+    feed_cost: format.fixed(indices.feed_cost, DECIMALS.feed_cost),
   };
   return names.map((name) => ({ label: t(`reports.figure.${name}`), value: values[name] }));
 }
@@ -45,5 +45,5 @@ export function figuresOf(indices: FarmIndices, names: FigureName[], { t, format
 export function describePeriod({ from, to }: Period, { t, format }: Wording): string {
   if (from && to) return `${format.day(from)} – ${format.day(to)}`;
   if (from) return t('reports.since', { day: format.day(from) });
-  return to ? t('reports.until', { day: format.day(to) }) : t('reports.span.all');
+  return to ? t('reports.until', { day: format.day(to) }) : t('reports.allTime');
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components';
+import { useEventWords } from '@/features/batches/hooks/useEventWords';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/services/clock';
@@ -24,6 +25,7 @@ export function ExportButtons({ report }: { report: Report }): ReactElement {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const copy = useFarm();
+  const eventWords = useEventWords();
   const attempt = useAttempt();
   const handOver = useHandOver();
   const [readEvents] = useLazyEventsInPeriodQuery();
@@ -56,7 +58,7 @@ export function ExportButtons({ report }: { report: Report }): ReactElement {
     setBusyWith(kind);
     await attempt(async () => {
       const events = batch && (await readEvents({ id: batch.batch_id, period, tz: farm.tz }).unwrap());
-      await handOver(() => share(kind, events && eventTable(events, copy, t)));
+      await handOver(() => share(kind, events && eventTable(events, copy, eventWords, wording)));
     });
     setBusyWith(null);
   };

@@ -21,7 +21,7 @@ export function indexTable({ period, totals, rows, batch }: Report, farm: Farm, 
       cell: ({ weighings }: Line) => weighings?.[n]?.weight_g,
     },
   ]);
-  return tableOf(t('reports.byBatch'), lines, [
+  const table = tableOf(t('reports.byBatch'), lines, [
     { label: t('reports.column.farm'), csvOnly: true, cell: () => farm.name },
     { label: t('reports.from'), csvOnly: true, cell: () => period.from },
     { label: t('reports.to'), csvOnly: true, cell: () => period.to },
@@ -34,4 +34,5 @@ export function indexTable({ period, totals, rows, batch }: Report, farm: Farm, 
     })),
     ...weighingColumns,
   ]);
+  return { ...table, hasTotal: !batch };
 }

@@ -8,22 +8,23 @@ import type { Cell, Column, Table } from './table';
 const STYLE = `
 header { border-bottom: 2pt solid ${colors.green}; padding-bottom: 8pt }
 h1 { color: ${colors.deep}; font-size: 20pt }
-h2 { font-size: 13pt; margin: 16pt 0 4pt; break-after: avoid }
+h2 { font-size: 13pt; margin-top: 16pt; break-after: avoid }
 .figures { display: grid; grid-template-columns: repeat(4, 1fr); gap: 6pt; margin: 12pt 0 8pt }
 .figures p { background: ${colors.page}; border: 0.5pt solid ${colors.line}; border-radius: 6pt; padding: 8pt }
 .figures b { color: ${colors.deep}; display: block; font-size: 14pt }
-table { border-collapse: collapse; font-size: 8.5pt; width: 100% }
+table { border-collapse: collapse; font-size: 8pt; margin-top: 4pt; width: 100% }
 tr { break-inside: avoid }
-th, td { border-bottom: 0.5pt solid ${colors.line}; padding: 3pt 5pt; text-align: left; vertical-align: top }
+th, td { border-bottom: 0.5pt solid ${colors.line}; padding: 3pt 4pt; text-align: left; vertical-align: top }
 th { background: ${colors.tint}; vertical-align: bottom }
 td.short { white-space: nowrap }
 td.long { overflow-wrap: anywhere }
 .number { text-align: right; font-variant-numeric: tabular-nums }
+table.summed tr:last-child { font-weight: bold }
 footer { font-size: 8pt; margin-top: 12pt }
 `;
 
 /** A day or a code stays on one line. */
-const LONGEST_UNBROKEN = 14;
+const LONGEST_UNBROKEN = 16;
 
 export interface PrintedReport {
   name: string;
@@ -37,13 +38,13 @@ export interface PrintedReport {
 
 function printCell(cell: Cell, { decimals }: Column, format: Format): Markup {
   if (decimals !== undefined) {
-    return html`<td class="number short">${cell !== undefined && format.number(cell as number | null, decimals)}</td>`;
+    return html`<td class="number short">${cell !== undefined && format.fixed(cell as number | null, decimals)}</td>`;
   }
   const text = String(cell ?? '');
   return html`<td class="${text.length > LONGEST_UNBROKEN ? 'long' : 'short'}">${text}</td>`;
 }
 
-function printTable({ title, columns, rows }: Table, format: Format): Markup {
+function printTable({ title, remark, hasTotal, columns, rows }: Table, format: Format): Markup {
   const head = columns.map(
     ({ label, decimals, csvOnly }) => !csvOnly && html`<th class="${decimals !== undefined && 'number'}">${label}</th>`,
   );
@@ -54,7 +55,8 @@ function printTable({ title, columns, rows }: Table, format: Format): Markup {
       </tr>`,
   );
   return html`<h2>${title}</h2>
-    <table>
+    ${remark && html`<p class="muted">${remark}</p>`}
+    <table class="${hasTotal && 'summed'}">
       <thead>
         <tr>
           ${head}

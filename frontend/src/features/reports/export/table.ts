@@ -10,6 +10,10 @@ export interface Column {
 
 export interface Table {
   title: string;
+  /** Printed under the title. */
+  remark?: string;
+  /** The last row sums up the others. */
+  hasTotal?: boolean;
   columns: Column[];
   rows: Cell[][];
 }
