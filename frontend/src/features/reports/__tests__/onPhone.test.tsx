@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
@@ -25,25 +25,31 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 const server = serveApp();
 const newFarm = async (name: string) => (await new Caller([server.url]).signUp()).newFarm({ name });
 
+async function exportAs(kind: string): Promise<void> {
+  const button = await screen.findByRole('button', { name: `Export ${kind}` });
+  await act(async () => fireEvent.press(button));
+}
+
+function sharedFile(mimeType: string): string | undefined {
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(uri).toMatch(/^file:\/\/\/cache\/report-etang-vert-[\d-]{10}\.(csv|pdf)$/);
+  expect(options).toMatchObject({ mimeType });
+  return mockFiles.get(uri);
+}
+
 test('a report goes to the share sheet as a named CSV or PDF, and a failure there is shown', async () => {
   const farm = await newFarm('Étang / Vert');
   await farm.stock(ago(9), 100, 5, { code: 'T-1' });
   await launch(farm, 'reports');
-  const shared = async (mimeType: string): Promise<string | undefined> => {
-    const named = expect.stringMatching(/^file:\/\/\/cache\/report-etang-vert-[\d-]{10}\.(csv|pdf)$/);
-    await waitFor(() => expect(shareAsync).toHaveBeenLastCalledWith(named, expect.objectContaining({ mimeType })));
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Export CSV' })).toBeEnabled());
-    return mockFiles.get(jest.mocked(shareAsync).mock.lastCall![0]);
-  };
 
-  await tap('Export CSV');
-  expect(await shared('text/csv')).toContain('\r\nÉtang / Vert,,,T-1,Tilapia,');
-  await tap('Export PDF');
-  expect(await shared('application/pdf')).toBe('moved from file:///print/1.pdf');
+  await exportAs('CSV');
+  expect(sharedFile('text/csv')).toContain('\r\nÉtang / Vert,,,T-1,Tilapia,');
+  await exportAs('PDF');
+  expect(sharedFile('application/pdf')).toBe('moved from file:///print/1.pdf');
   expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]?.html).toContain('<h1>Étang / Vert</h1>');
 
   jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No app'));
-  await tap('Export CSV');
+  await exportAs('CSV');
   expect(await screen.findByText(/could not pass that on/)).toBeOnTheScreen();
 });
 

@@ -60,7 +60,7 @@ export function eventTable(
       cell: ({ event }) => t(`common.eventType.${event.type === 'health' ? event.payload.kind : event.type}`),
     },
     { label: t('reports.column.fish'), decimals: 0, cell: ({ fish }) => fish },
-    { label: t('reports.column.kg'), decimals: 3, cell: ({ kg }) => kg },
+    { label: t('reports.column.kg'), decimals: 2, cell: ({ kg }) => kg },
     {
       label: t('reports.column.details'),
       cell: ({ event, details = [] }) => [...details, words.remark(event)].filter(Boolean).join(' · '),

@@ -18,8 +18,6 @@ function GrowthLines({ series }: { series: ComparedBatch[] }): ReactElement {
   return (
     <>
       <LineChart
-        // The chart does not draw a line that is added later.
-        key={series.map(({ batch_id }) => batch_id).join()}
         summary={t('reports.compare.summary', { codes: series.map(({ code }) => code).join(', ') })}
         series={series.map(({ code, points }) => ({
           label: code,
