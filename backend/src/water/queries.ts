@@ -97,7 +97,7 @@ export async function waterSeries(
     const source = sensor ? 'sensor' : (origin as ReadingSource);
     const label = { source, sensor_id: sensor?.id ?? null, sensor_name: sensor?.name ?? null };
     return WATER_PARAMS.flatMap((param): WaterLine[] =>
-      points[param] ? [{ param, ...label, points: thin(points[param], fromMs, toMs) }] : [],
+      points[param] ? [{ param, ...label, points: thin(points[param]) }] : [],
     );
   });
   const [from, to] = [new Date(fromMs).toISOString(), new Date(toMs).toISOString()];

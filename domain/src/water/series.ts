@@ -2,7 +2,7 @@ import type { Instant } from '../days';
 import type { AlertRule } from './alertRules';
 import type { ReadingSource, WaterParam } from './readings';
 
-/** A line has at most three points for each slice of its period. */
+/** A line has at most three points for each slice of the time that it covers. */
 const SLICES = 48;
 
 /** Milliseconds since 1970, and the value. */
@@ -40,11 +40,12 @@ export function landmarks(points: WaterPoint[]): WaterPoint[] {
 }
 
 /** Thins a long line to real readings, so that a ten-minute oxygen crash still shows in a year's chart. */
-export function thin(points: WaterPoint[], fromMs: number, toMs: number): WaterPoint[] {
-  if (points.length <= SLICES * 3) return inTimeOrder(points);
+export function thin(points: WaterPoint[]): WaterPoint[] {
+  const ordered = inTimeOrder(points);
+  if (ordered.length <= SLICES * 3) return ordered;
+  const [[firstMs], [lastMs]] = [ordered[0], ordered.at(-1)] as [WaterPoint, WaterPoint];
+  const sliceMs = (lastMs - firstMs + 1) / SLICES;
   const slices = Array.from({ length: SLICES }, (): WaterPoint[] => []);
-  for (const point of points) {
-    slices[Math.min(SLICES - 1, Math.floor(((point[0] - fromMs) / (toMs - fromMs)) * SLICES))]?.push(point);
-  }
+  for (const point of ordered) slices[Math.floor((point[0] - firstMs) / sliceMs)]?.push(point);
   return slices.flatMap(landmarks);
 }

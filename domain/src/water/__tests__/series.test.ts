@@ -10,7 +10,7 @@ const valuesOf = (points: WaterPoint[]) => points.map(([, value]) => value);
 
 test('a thinned line is short, in order and real, and keeps its low, high and last', () => {
   const property = fc.property(line, (points) => {
-    const thinned = thin([...points].reverse(), 0, points.length - 1);
+    const thinned = thin([...points].reverse());
     assert.ok(thinned.length <= 144);
     assert.deepEqual(
       thinned,
