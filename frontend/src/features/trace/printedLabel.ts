@@ -1,6 +1,6 @@
 import { html } from '@aquafarm/domain';
 import { colors } from '@/constants/theme';
-import { paper } from '@/features/reports/share/paper';
+import { paper } from '@/services/share/paper';
 
 const STYLE = `
 .label { border: 0.5pt dashed ${colors.muted}; border-radius: 4mm; padding: 5mm; text-align: center; width: 70mm }

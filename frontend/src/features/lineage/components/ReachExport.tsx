@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
 import { toCsv } from '@/features/reports/export/csv';
 import { tableOf, type Table } from '@/features/reports/export/table';
-import { fileName, outlet, useHandOver } from '@/features/reports/share';
+import { useHandOver } from '@/hooks/useHandOver';
 import { now } from '@/services/clock';
+import { fileName, outlet } from '@/services/share';
 import { useFarm } from '@/store/hooks';
 
 function tablesOf({ harvests, batches }: Reach, { farm, units }: FarmCopy, t: TFunction): Table[] {

@@ -6,7 +6,9 @@ import { Button } from '@/components';
 import { useEventWords } from '@/features/batches/hooks/useEventWords';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFormat } from '@/hooks/useFormat';
+import { useHandOver } from '@/hooks/useHandOver';
 import { now } from '@/services/clock';
+import { fileName, outlet } from '@/services/share';
 import { useFarm } from '@/store/hooks';
 import { toCsv } from '../export/csv';
 import { eventTable } from '../export/eventTable';
@@ -15,7 +17,6 @@ import { printedReport } from '../export/printedReport';
 import type { Table } from '../export/table';
 import { FIGURE_NAMES, describePeriod, figuresOf } from '../figures';
 import { explainRates, type Report } from '../report';
-import { fileName, outlet, useHandOver } from '../share';
 import { useLazyEventsInPeriodQuery } from '../store/reportApi';
 
 const KINDS = ['csv', 'pdf'] as const;

@@ -2,7 +2,7 @@ import { html, type Markup } from '@aquafarm/domain';
 import type { Figure } from '@/components';
 import { colors } from '@/constants/theme';
 import type { Format } from '@/i18n/format';
-import { paper } from '../share/paper';
+import { paper } from '@/services/share/paper';
 import type { Cell, Column, Table } from './table';
 
 const STYLE = `

@@ -8,7 +8,7 @@ import {
   type TimelineEntry,
 } from '@aquafarm/domain';
 import { api } from '@/store/api';
-import { readPages } from './readPages';
+import { readPages } from '@/store/readPages';
 
 interface Subject {
   id: string;

@@ -5,8 +5,9 @@ import { Linking, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { Button, Card, Text } from '@/components';
-import { fileName, outlet, useHandOver } from '@/features/reports/share';
 import { useFormat } from '@/hooks/useFormat';
+import { useHandOver } from '@/hooks/useHandOver';
+import { fileName, outlet } from '@/services/share';
 import { printedLabel } from '../printedLabel';
 
 /** With the blank border, four modules wide, that scanners need. */

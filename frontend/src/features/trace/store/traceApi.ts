@@ -1,6 +1,6 @@
 import type { TraceCode } from '@aquafarm/domain';
-import { readPages } from '@/features/reports/store/readPages';
 import { api } from '@/store/api';
+import { readPages } from '@/store/readPages';
 
 export const { useTraceCodesQuery, useCreateTraceCodeMutation, useRevokeTraceCodeMutation } = api.injectEndpoints({
   endpoints: (build) => ({

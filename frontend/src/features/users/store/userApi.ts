@@ -7,8 +7,8 @@ import type {
   PasswordChange,
   PendingInvite,
 } from '@aquafarm/domain';
-import { readPages } from '@/features/reports/store/readPages';
 import { api } from '@/store/api';
+import { readPages } from '@/store/readPages';
 
 export type NewInvite = PendingInvite & { code: string };
 

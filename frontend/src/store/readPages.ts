@@ -1,6 +1,6 @@
 import { MAX_PAGE, type Page } from '@aquafarm/domain';
 import { toFailure, type Call, type Failure } from '@/services/http';
-import { sendAsUser } from '@/store/api';
+import { sendAsUser } from './api';
 
 /** A `queryFn`'s answer with a whole list, or with its pages up to the one whose last item `isPastEnd`. */
 export async function readPages<Item>(
