@@ -1,4 +1,4 @@
-import { STOCK_MOVE_KINDS, fields, receivedKg, stockMoveSchema } from '@aquafarm/domain';
+import { STOCK_MOVE_KINDS, fields, receivedKg, standingsOf, stockMoveSchema } from '@aquafarm/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useEntrySaver } from '@/hooks/useEntrySaver';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueuedRecord } from '@/hooks/useQueuedRecord';
 import type { ScreenProps } from '@/navigation/routes';
-import { useFarm } from '@/store/hooks';
+import { useAppSelector, useFarm } from '@/store/hooks';
 import { NoSuchLot } from '../components/NoSuchLot';
 
 const WAYS = ['out', 'in'] as const;
@@ -27,8 +27,13 @@ export function StockMoveFormScreen({ route: { params } }: ScreenProps<'StockMov
   const { clientId, record } = useQueuedRecord('/stock-moves', params?.recordId);
   const start = record?.body;
   const { feed_lots } = useFarm();
-  // As it stood when the form opened: once saved, the farm's copy has this move in it.
-  const [lot] = useState(feed_lots[start?.feed_lot_id ?? params?.feedLotId ?? '']);
+  const records = useAppSelector(({ device }) => device.records);
+  // The lot without this move, which the farm's copy counts once it is pending.
+  const [lot] = useState(() => {
+    const shown = feed_lots[start?.feed_lot_id ?? params?.feedLotId ?? ''];
+    const isCounted = standingsOf(records).some((standing) => standing.record === record && standing.status === 'pending');
+    return shown && start && isCounted ? { ...shown, kg_on_hand: shown.kg_on_hand - start.kg } : shown;
+  });
   const form = useSchemaForm(formSchema, {
     kind: start?.kind ?? params?.kind ?? 'receipt',
     kg: start ? Math.abs(start.kg) : null,
