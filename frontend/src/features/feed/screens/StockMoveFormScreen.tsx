@@ -31,7 +31,9 @@ export function StockMoveFormScreen({ route: { params } }: ScreenProps<'StockMov
   // The lot without this move, which the farm's copy counts once it is pending.
   const [lot] = useState(() => {
     const shown = feed_lots[start?.feed_lot_id ?? params?.feedLotId ?? ''];
-    const isCounted = standingsOf(records).some((standing) => standing.record === record && standing.status === 'pending');
+    const isCounted = standingsOf(records).some(
+      (standing) => standing.record === record && standing.status === 'pending',
+    );
     return shown && start && isCounted ? { ...shown, kg_on_hand: shown.kg_on_hand - start.kg } : shown;
   });
   const form = useSchemaForm(formSchema, {
