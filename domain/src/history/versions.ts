@@ -1,4 +1,4 @@
-import type { OutboxRecord } from '../device/records';
+import { originalOf, type OutboxRecord } from '../device/records';
 import type { LedgerEvent } from '../ledger/events';
 import type { EventView } from '../lineage/timeline';
 import { addedBy, removedBy, shownLine, type ShownEvent } from './unsent';
@@ -27,7 +27,7 @@ export interface VersionSources {
 /** All that a phone knows of an event's versions, oldest first. Empty if it does not know the event. */
 export function versionsOf(id: string, { stored, lines, records, userId }: VersionSources): ShownEvent[] {
   const added = addedBy(records, userId);
-  const originals = records.flatMap((record) => ('original' in record && record.original ? [record.original] : []));
+  const originals = records.flatMap((record) => originalOf(record) ?? []);
   // The later source wins. A deletion on the server is final, so the book cannot undo it.
   const sources: ShownEvent[] = [
     ...originals.map(shownLine),

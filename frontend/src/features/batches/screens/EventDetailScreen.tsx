@@ -1,4 +1,4 @@
-import { batchesOf, notFound, type ShownEvent } from '@aquafarm/domain';
+import { batchesOf, isOnlyHere, notFound, recordId, type ShownEvent } from '@aquafarm/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { EventIcon } from '../components/marks';
 import { useEventFacts } from '../hooks/useEventFacts';
 import { useEventRecord, type EventRecord } from '../hooks/useEventRecord';
 import { useEventWords } from '../hooks/useEventWords';
+import { useOutbox } from '../hooks/useUnsent';
 
 /** The batches that an entry names, and the recall that starts from it. */
 function useLinks(event: ShownEvent, codes: EventRecord['codes']): Action[] {
@@ -61,8 +62,10 @@ function EventDetail({ event, record, onShow }: EventDetailProps): ReactElement 
   const [isDeleting, setDeleting] = useState(false);
   const [canManage, isAdmin] = [useCan('manage_batches'), useCan('administer')];
   const { id, batch_id: batchId, type, deleted, unsent } = event;
-  const canChange = canManage && !deleted && unsent !== 'red' && !isLocked(event);
-  const canDelete = type !== 'health' || isAdmin;
+  // Anyone may mend their own slip before it has left the phone.
+  const isDraft = useOutbox().records.some((queued) => recordId(queued) === id && isOnlyHere(queued));
+  const canChange = (canManage || isDraft) && !deleted && unsent !== 'red' && !isLocked(event);
+  const canDelete = type !== 'health' || isAdmin || (isDraft && !event.replaces);
   const sentence = words.sentence(event, { codes });
   useTitle(t(`common.eventType.${event.type === 'health' ? event.payload.kind : type}`));
 

@@ -1,4 +1,4 @@
-import type { ShownEvent } from '@aquafarm/domain';
+import { originalOf, recordId, type ShownEvent } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function EventNotices({ event, record, onShowLatest }: EventNoticesProps)
   const { id, unsent, deleted, deleted_at, deleted_by, deleted_reason: reason, replaced_by } = event;
   const refusal = useOutbox().records.find(
     (queued) =>
-      queued.refusal && (queued.body.client_id === id || ('original' in queued && queued.original?.id === id)),
+      queued.refusal && [recordId(queued), originalOf(queued)?.id].includes(id),
   )?.refusal;
 
   return (
