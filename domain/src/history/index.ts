@@ -3,6 +3,7 @@ export * from './healthPhase';
 export * from './mergedTimeline';
 export * from './past';
 export * from './summary';
+export * from './timelinePages';
 export * from './timelineRows';
 export * from './unsent';
 export * from './versions';

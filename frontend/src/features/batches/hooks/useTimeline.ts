@@ -1,17 +1,21 @@
 import {
   mergeTimeline,
+  pageDue,
+  pageQuery,
   timelineRows,
+  withPage,
+  type Instant,
   type Page,
   type SharedBook,
   type TimelineEntry,
   type TimelineFilter,
+  type TimelinePage,
   type TimelineRow,
 } from '@aquafarm/domain';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { toFailure, type Failure } from '@/services/http';
 import { sendAsUser } from '@/store/api';
 import { useAppSelector, useAppStore, useFarm, useOnline } from '@/store/hooks';
-import { pageDue, pageQuery, withPage, type TimelinePage } from '../timelinePages';
 import { useOutbox } from './useUnsent';
 
 /** Rows this far off the screen count as in sight, so that they are ready when they come. */
@@ -26,6 +30,8 @@ export interface Timeline {
   rows: TimelineRow[];
   /** What lies behind the last row: more to come, nothing, or what only the server has. */
   rest: 'loading' | 'none' | 'unreachable';
+  /** How far back the server's pages have been read, while more lie behind. */
+  readTo?: Instant;
   failure?: Failure;
   retry(): void;
 }
@@ -48,17 +54,19 @@ export function useTimeline(
 
   // Inherited entries change with other batches.
   const rev = book.batch.state.totals.moved_in > 0 ? farm.rev : book.rev;
-  // A call that failed is made again after a later round with the server.
+  // A call that failed is made again when the signal comes back, or after a later round with the server.
+  if (failed && !isOnline) setFailed(undefined);
   const failure = failed?.syncedAt === syncedAt ? failed.failure : undefined;
   const canRead = isOnline && book.rev > 0 && !failure;
   const last = pages.at(-1);
-  const readTo = (canRead && last?.floor) || undefined;
+  const readTo = last?.floor || undefined;
+  const cutAt = canRead ? readTo : undefined;
 
   const lines = useMemo(() => {
     const stored = pages.flatMap((page) => page.items);
     return mergeTimeline({ farm, book, records, userId, stored }, { type, deleted });
   }, [farm, book, records, userId, pages, type, deleted]);
-  const rows = useMemo(() => timelineRows(lines, farm.farm.tz, opened, readTo), [lines, farm.farm.tz, opened, readTo]);
+  const rows = useMemo(() => timelineRows(lines, farm.farm.tz, opened, cutAt), [lines, farm.farm.tz, opened, cutAt]);
 
   const sight = { newest: rows[inView.first - ROWS_AHEAD]?.at, oldest: rows[inView.last + ROWS_AHEAD]?.at };
   const due = canRead ? pageDue(pages, rev, sight) : undefined;
@@ -77,6 +85,7 @@ export function useTimeline(
   return {
     rows,
     rest: last && !last.next ? 'none' : canRead ? 'loading' : 'unreachable',
+    readTo,
     failure,
     retry: () => setFailed(undefined),
   };

@@ -23,8 +23,7 @@ export function EventNotices({ event, record, onShowLatest }: EventNoticesProps)
   const refusalText = useRefusalText();
   const { id, unsent, deleted, deleted_at, deleted_by, deleted_reason: reason, replaced_by } = event;
   const refusal = useOutbox().records.find(
-    (queued) =>
-      queued.refusal && [recordId(queued), originalOf(queued)?.id].includes(id),
+    (queued) => queued.refusal && [recordId(queued), originalOf(queued)?.id].includes(id),
   )?.refusal;
 
   return (

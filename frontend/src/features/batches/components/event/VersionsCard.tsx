@@ -50,7 +50,7 @@ export function VersionsCard({ record, shownId, onShow }: VersionsCardProps): Re
             </Text>
           ))}
           <Text variant="caption" tone="muted">
-            {`${nameOf(user_id)} · ${format.moment(entered_at)}`}
+            {`${nameOf(user_id)}\n${format.moment(entered_at)}`}
           </Text>
         </View>
         {id === shownId ? <Badge label={t('batches.event.shown')} /> : <Icon name="chevron-forward" color="muted" />}

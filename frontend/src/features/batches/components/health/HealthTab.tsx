@@ -12,6 +12,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Notice, Screen } from '@/components';
+import { useSyncedText } from '@/features/sync/hooks/useSyncedText';
 import { useNow } from '@/hooks/useNow';
 import { useCan, useFarm, useOnline } from '@/store/hooks';
 import { useHealthEntriesQuery } from '../../store/eventApi';
@@ -25,6 +26,7 @@ export function HealthTab({ book }: { book: SharedBook }): ReactElement {
   const { farm, books } = useFarm();
   const now = useNow();
   const isOnline = useOnline();
+  const syncedText = useSyncedText();
   const { batch } = book;
   const today = farmDay(now, farm.tz);
   const { hold, count_current } = viewBatch(batch, now, farm.tz);
@@ -48,7 +50,7 @@ export function HealthTab({ book }: { book: SharedBook }): ReactElement {
       {breaches.length > 0 && <BreachNotice harvests={breaches} />}
       {count_current > 0 && hold && <HoldNotice hold={hold} batchId={batch.id} />}
       {count_current > 0 && !hold && records.length > 0 && <Notice tone="green" text={t('batches.health.clear')} />}
-      {!isOnline && <Notice icon="cloud-offline-outline" text={t('batches.health.asOfSync')} />}
+      {!isOnline && <Notice icon="cloud-offline-outline" title={syncedText} text={t('batches.health.asOfSync')} />}
       {records.map((record) => (
         <HealthCard key={record.id} batchId={batch.id} record={record} event={eventOf(record)} today={today} />
       ))}

@@ -71,7 +71,7 @@ export function SummaryTab({ book, asOf, onAsOf, actions, onAllActions }: Summar
           {view.hold && view.count_current > 0 && <HoldNotice hold={view.hold} batchId={batch.id} />}
           {batch.closed && !pastDay && <Notice tone="neutral" icon="lock-closed" text={t('batches.closing.notice')} />}
           <UnsentNotice batchId={batch.id} />
-          <StockCard view={view} state={past.state} day={pastDay ?? today} />
+          <StockCard view={view} state={past.state} day={pastDay ?? today} isToday={!pastDay} />
           {!pastDay && actions.all.length > 0 && (
             <Card flush>
               <ActionRows actions={actions.usual} />

@@ -15,13 +15,20 @@ import { useFormat, useZone } from '@/hooks/useFormat';
 import { useFarm } from '@/store/hooks';
 import { statusShown } from '../marks';
 
-export function StockCard({ view, state, day }: { view: BatchView; state: BatchState; day: Day }): ReactElement {
+interface StockCardProps {
+  view: BatchView;
+  state: BatchState;
+  day: Day;
+  isToday: boolean;
+}
+
+export function StockCard({ view, state, day, isToday }: StockCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const tz = useZone();
   const unit = useFarm().units[view.unit_id];
   const density = densityIn(state, unit);
-  const age = daysBetween(farmDay(view.weighed_at, tz), day);
+  const age = Math.max(0, daysBetween(farmDay(view.weighed_at, tz), day));
   const status = statusShown(view);
 
   const figures: Figure[] = [
@@ -30,7 +37,7 @@ export function StockCard({ view, state, day }: { view: BatchView; state: BatchS
     {
       label: t('batches.figure.weight'),
       value: format.grams(view.avg_weight_g),
-      hint: age > 0 ? t('batches.summary.weighedAgo', { count: age }) : t('batches.summary.weighedThatDay'),
+      hint: t(isToday ? 'batches.summary.weighedAgo' : 'batches.summary.weighedBefore', { count: age }),
     },
     {
       label: t('batches.figure.density'),

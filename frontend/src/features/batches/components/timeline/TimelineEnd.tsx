@@ -16,7 +16,7 @@ interface TimelineEndProps {
 export function TimelineEnd({ book, filter, timeline }: TimelineEndProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { rows, rest, failure, retry } = timeline;
+  const { rows, rest, readTo, failure, retry } = timeline;
   if (rest === 'loading') return <Loading />;
 
   const feedingsSince = (filter.type ?? 'feeding') === 'feeding' && feedingsKnownSince(book);
@@ -33,7 +33,7 @@ export function TimelineEnd({ book, filter, timeline }: TimelineEndProps): React
         <Notice
           icon="cloud-offline-outline"
           title={t(failure ? 'batches.timeline.failed' : 'batches.timeline.endOfDevice')}
-          text={lacks.join(' ')}
+          text={readTo ? t('batches.timeline.wholeSince', { day: format.moment(readTo) }) : lacks.join(' ')}
           action={failure && { label: t('common.retry'), onPress: retry }}
         />
       </View>

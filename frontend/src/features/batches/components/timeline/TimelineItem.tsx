@@ -10,7 +10,7 @@ import { useEventWords } from '../../hooks/useEventWords';
 import { BreachBadge, EventIcon, PendingBadge } from '../marks';
 
 interface Edges {
-  /** Whether the row opens, and closes, its day's card. */
+  /** Whether the row opens, and closes, its day's card. A heading is first at the top of the list. */
   isFirst: boolean;
   isLast: boolean;
 }
@@ -39,13 +39,13 @@ function Frame({ isFirst, isLast, mark, isOpen, onPress, children }: FrameProps)
   );
 }
 
-function DayHeading({ day }: { day: Day }): ReactElement {
+function DayHeading({ day, isFirst }: { day: Day; isFirst: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = farmDay(now(), useZone());
   const name = day === today ? t('common.today') : day === shiftDay(today, -1) ? t('common.yesterday') : '';
   return (
-    <Text variant="label" tone="muted" role="heading" aria-level={2} className="pb-2 pt-4">
+    <Text variant="label" tone="muted" role="heading" aria-level={2} className={`pb-2 ${isFirst ? '' : 'pt-4'}`}>
       {name ? `${name}, ${format.day(day)}` : format.day(day, 'EEE d MMM yyyy')}
     </Text>
   );
@@ -147,7 +147,7 @@ export const TimelineItem = memo(function TimelineItem({
   onToggle,
   ...edges
 }: Edges & { row: TimelineRow; onToggle(key: string): void }): ReactElement {
-  if (row.kind === 'day') return <DayHeading day={row.day} />;
+  if (row.kind === 'day') return <DayHeading day={row.day} isFirst={edges.isFirst} />;
   if (row.kind === 'feedings') return <Feedings {...edges} row={row} onToggle={() => onToggle(row.key)} />;
   return <Line {...edges} line={row.line} isFolded={row.isFolded} />;
 });

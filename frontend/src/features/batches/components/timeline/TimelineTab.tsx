@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Empty, Icon, ListScreen, Pills, Text } from '@/components';
 import { useTimeline, type RowsInView } from '../../hooks/useTimeline';
+import { useUnsent } from '../../hooks/useUnsent';
 import { UnsentNotice } from '../UnsentNotice';
 import { TimelineEnd } from './TimelineEnd';
 import { TimelineItem } from './TimelineItem';
@@ -39,6 +40,7 @@ function TimelineList({ book, filter, onFilter }: ListProps): ReactElement {
   const [inView, setInView] = useState<RowsInView>({ first: 0, last: 0 });
   const timeline = useTimeline(book, filter, opened, inView);
   const { rows, rest } = timeline;
+  const { pending, red } = useUnsent()(book.batch.id);
 
   const watch = useCallback(({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
     const indexes = viewableItems.map(({ index }) => index ?? 0);
@@ -51,7 +53,7 @@ function TimelineList({ book, filter, onFilter }: ListProps): ReactElement {
     ({ item, index }: { item: TimelineRow; index: number }) => (
       <TimelineItem
         row={item}
-        isFirst={rows[index - 1]?.kind === 'day'}
+        isFirst={(rows[index - 1]?.kind ?? 'day') === 'day'}
         isLast={(rows[index + 1]?.kind ?? 'day') === 'day'}
         onToggle={toggle}
       />
@@ -68,11 +70,7 @@ function TimelineList({ book, filter, onFilter }: ListProps): ReactElement {
       renderItem={renderItem}
       ItemSeparatorComponent={null}
       onViewableItemsChanged={watch}
-      ListHeaderComponent={
-        <View className="gap-2">
-          <UnsentNotice batchId={book.batch.id} />
-        </View>
-      }
+      header={pending + red > 0 && <UnsentNotice batchId={book.batch.id} />}
       ListEmptyComponent={
         rest === 'none' ? <Empty icon="time-outline" title={t('batches.timeline.none')} action={showAll} /> : null
       }

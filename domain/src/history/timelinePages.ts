@@ -1,4 +1,6 @@
-import { MAX_PAGE, type Instant, type Page, type TimelineEntry } from '@aquafarm/domain';
+import type { Instant } from '../days';
+import type { TimelineEntry } from '../lineage/timeline';
+import { MAX_PAGE, type Page } from '../page';
 
 const ENTRIES_PER_PAGE = 150;
 
