@@ -1,4 +1,3 @@
-import type { Instant } from '../days';
 import type { BatchView } from '../ledger/batchView';
 import { reaches, type Book } from '../ledger/book';
 import type { LedgerEvent } from '../ledger/events';
@@ -24,7 +23,7 @@ export function breachesAmong(events: LedgerEvent[]): BreachedHarvest[] {
 }
 
 /** Oldest first. Where the book's lines reach they decide, since they count what is pending. */
-export function breachesIn(book: Book & { breaches?: BreachedHarvest[] }, until?: Instant): BreachedHarvest[] {
+export function breachesIn(book: Book & { breaches?: BreachedHarvest[] }): BreachedHarvest[] {
   const older = book.breaches?.filter((breach) => !reaches(book, breach)) ?? [];
-  return [...older, ...breachesAmong(book.lines)].filter(({ at }) => !until || at <= until);
+  return [...older, ...breachesAmong(book.lines)];
 }
