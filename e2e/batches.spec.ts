@@ -1,3 +1,4 @@
+import { daysBetween } from '@aquafarm/domain';
 import { addLot } from '../backend/src/feed/__tests__/fixtures';
 import type { FarmCaller } from '../backend/testing/client';
 import { ago, dayAgo, eventInput, expect, test, type App } from './support';
@@ -208,7 +209,8 @@ test('with no signal the timeline says where it ends, and pending and refused en
   await app.sees('Only this device knows of this yet');
   await app.tap('Back');
   await scrollTo(app, 'The rest needs a signal');
-  await app.sees(`This device has the entries since ${shown(92)}`);
+  const { opening } = await farm.get(`/batches/${batch}/book`);
+  await app.sees(`This device has the entries since ${shown(daysBetween(opening.place.at.slice(0, 10), dayAgo(0)))}`);
 
   await farm.enter(batch, 'recount', ago(1), { count: 40 });
   await context.setOffline(false);
@@ -293,9 +295,11 @@ test('a breached harvest is on the card and the summary, however old, with no si
   await enterAll(farm, oneDeathADay(batch, 140, 130));
   await farm.enter(batch, 'health', ago(160), treatment(160, 155, 21));
   await app.open(farm, 'batches');
-  await app.sees('Harvested during a hold');
+  await expect(app.button(/^T1.*Harvested during a hold/)).toBeVisible();
   await context.setOffline(true);
-  await app.tap(/^T1/);
+  await app.choose('Harvested');
+  await app.sees('T1 was harvested during a hold');
+  await app.tap('Open T1');
   await app.sees('They may be unsafe to eat');
   await app.isAccessible();
 

@@ -146,6 +146,7 @@ export const en = {
   },
   breach: {
     badge: 'Harvested during a hold',
+    ofBatch: '{{code}} was harvested during a hold',
     title: 'Harvested during a hold',
     text: 'These fish were harvested before their withdrawal or quarantine was over. They may be unsafe to eat: find out where they went.',
     harvest_one: '{{day}}: {{count, number}} fish, {{kg}}',
@@ -437,6 +438,7 @@ export const fr: typeof en = {
   },
   breach: {
     badge: 'Récolté pendant un blocage',
+    ofBatch: '{{code}} a été récolté pendant un blocage',
     title: 'Récolté pendant un blocage',
     text: 'Ces poissons ont été récoltés avant la fin de leur délai d’attente ou de leur quarantaine. Ils peuvent être impropres à la consommation : retrouvez où ils sont allés.',
     harvest_one: '{{day}} : {{count, number}} poisson, {{kg}}',

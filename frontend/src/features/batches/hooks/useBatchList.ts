@@ -16,6 +16,8 @@ export interface BatchFilter {
 
 export interface BatchList {
   batches: ListedBatch[];
+  /** Batches with a breached harvest that the filter hides. Closing one settles it. */
+  hiddenBreaches: ListedBatch[];
   /** Those of all the batches known, whatever the filter. */
   species: string[];
   /** How things stand with the batches that only the server has. */
@@ -68,6 +70,7 @@ export function useBatchList({ status, species, search }: BatchFilter): BatchLis
   const hasFailed = isError || (!isOnline && !currentData);
   return {
     batches: known.filter(fits),
+    hiddenBreaches: onDevice.filter((batch) => batch.hold_breach && batch.status !== 'closed' && !fits(batch)),
     species: distinctNames([...known.map((batch) => batch.species), ...(species ? [species] : [])]),
     older: hasFailed ? 'failed' : isLoading ? 'loading' : hasNextPage ? 'more' : 'complete',
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),

@@ -17,7 +17,7 @@ const STATUSES = [...BATCH_STATUSES, 'all'] as const;
 export function BatchesScreen({ navigation }: ScreenProps<'Batches'>): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<BatchFilter>({ status: 'active', search: '' });
-  const { batches, species, older, loadMore, retry } = useBatchList(filter);
+  const { batches, hiddenBreaches, species, older, loadMore, retry } = useBatchList(filter);
   const unsentOf = useUnsent();
   const hasUnits = useUnits().length > 0;
   const hasFish = useBatches().some(isStocked);
@@ -57,6 +57,17 @@ export function BatchesScreen({ navigation }: ScreenProps<'Batches'>): ReactElem
           onChange={(value) => change({ species: value || undefined })}
         />
       )}
+      {hiddenBreaches.map(({ id, code }) => (
+        <Notice
+          key={id}
+          tone="error"
+          title={t('batches.breach.ofBatch', { code })}
+          action={{
+            label: t('batches.event.openBatch', { code }),
+            onPress: () => navigation.navigate('BatchDetail', { batchId: id }),
+          }}
+        />
+      ))}
       {hasFish && status === 'active' && !search && (
         <Button
           kind="outline"

@@ -82,7 +82,7 @@ function Line({ line, isFolded, ...edges }: Edges & { line: TimelineLine; isFold
   const open = (): void =>
     unsent === 'red'
       ? navigation.navigate('Outbox')
-      : navigation.navigate('EventDetail', { batchId: batch_id, eventId: id });
+      : navigation.navigate('EventDetail', { batchId: line.seen_in, eventId: id });
 
   return (
     <Frame {...edges} mark={unsent === 'removal' ? 'pending' : unsent} onPress={open}>
