@@ -50,6 +50,7 @@ test('a cold start with the API unreachable shows the farm, its holds and its ti
   await cutApi(page);
   await page.reload();
   await expect(status(app)).toHaveAccessibleName(/^No signal, Last synced/);
+  await app.isAccessible();
   await app.tab('Batches');
   await app.sees(/On hold until/);
   await page.goto(`${farm.urls[0]}/app/batch-detail?batchId=${batch}&tab=timeline`);
@@ -76,7 +77,7 @@ test.describe('with a service worker', () => {
     try {
       await context.setOffline(true);
       await enterDeaths(app, farm, batch, 10);
-      await expect(status(app)).toHaveAccessibleName(/^No signal, 1 pending/);
+      await expect(status(app)).toHaveAccessibleName(/^No signal, .*, 1 pending/);
       expect(await page.evaluate(() => [...document.fonts].filter((font) => font.status === 'error').length)).toBe(0);
     } finally {
       await server.start();
@@ -101,7 +102,7 @@ test('pending records outlive a reload, count in the figures, and can be edited 
   await app.tab('Batches');
   await app.sees('935');
   await app.tab('Today');
-  await app.tap(/^No signal, 2 pending/);
+  await app.tap(/^No signal, .*, 2 pending/);
   await app.isAccessible();
   await app.tap(/^Edit: 60 /);
   await app.fill({ 'Dead fish': '70' });
@@ -196,7 +197,7 @@ test('of two users’ conflicting entries the later turns red, is fixed in its f
   await enterDeaths(app, farm, child, 3);
 
   await page.unroute(isApi);
-  await app.tap(/^Records need fixing, 1 refused, 1 pending/);
+  await app.tap(/^Records need fixing, .*, 1 refused, 1 pending/);
   await app.sees('The batch had only 940 fish at that time.');
   await app.sees(/It goes once this is fixed: Transfer/);
   await app.isAccessible();
@@ -232,4 +233,8 @@ test('two tabs see each other’s records, and one discarded in a tab is not sen
   await page.reload();
   await other.sees('Nothing is waiting to be sent');
   expect(await countOf(farm, batch)).toBe(993);
+
+  await app.tab('More');
+  await app.tap('Sign out');
+  await expect(other.button('Sign in')).toBeVisible();
 });

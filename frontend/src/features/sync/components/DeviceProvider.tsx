@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { signedOut, type SessionState } from '@/features/accounts/store/sessionSlice';
 import { now } from '@/services/clock';
 import type { Failure } from '@/services/http';
+import { Shelf } from '@/services/storage';
 import type { AppStore } from '@/store';
 import { api, sendAsUser } from '@/store/api';
 import { useAppStore } from '@/store/hooks';
@@ -49,7 +51,8 @@ function createDevice(store: AppStore, { userId, farmId }: Owner): FarmDevice {
 }
 
 /** Runs rounds by the clock, and at once on each sign that one may go through. It returns how to stop. */
-function keepInStep(device: FarmDevice, server: string, { userId, farmId }: Owner): () => void {
+function keepInStep(device: FarmDevice, store: AppStore, { userId, farmId }: Owner): () => void {
+  const { server } = store.getState().session;
   const pacer = new Pacer(() => device.sync().then(() => !device.state.failure));
   // Left to itself, NetInfo tests the network against an outside host. The rounds are the test.
   NetInfo.configure({ reachabilityUrl: `${server}/health`, reachabilityShouldRun: () => false });
@@ -58,13 +61,25 @@ function keepInStep(device: FarmDevice, server: string, { userId, farmId }: Owne
   const stopWatchingTabs = watchOtherTabs(outboxShelf(AsyncStorage, userId, farmId).prefix, () => {
     void device.rereadOutbox().then(() => device.sync());
   });
+  // A save or "Sync now" may go through in the middle of a long pause.
+  const stopWatchingRounds = store.subscribe(() => device.state.failure || pacer.recover());
   pacer.wake();
   return () => {
+    stopWatchingRounds();
     stopWatchingNetwork();
     appState.remove();
     stopWatchingTabs();
     pacer.stop();
   };
+}
+
+/** Signing out in one tab signs out the others, which would else go on showing the farm, and saving it. */
+function followSignOut(store: AppStore): () => void {
+  const shelf = new Shelf<SessionState>(AsyncStorage);
+  return watchOtherTabs(`${shelf.prefix}session`, async () => {
+    const [session] = await shelf.read(['session']);
+    if (session && !session.account) store.dispatch(signedOut());
+  });
 }
 
 /** Opens one farm on this device and keeps it in step. Give it a `key` that changes with the user or the farm. */
@@ -74,10 +89,12 @@ export function DeviceProvider({ userId, farmId, children }: Owner & { children:
 
   useEffect(() => {
     void device.open();
-    const stop = keepInStep(device, store.getState().session.server, { userId, farmId });
+    const stop = keepInStep(device, store, { userId, farmId });
+    const stopFollowing = followSignOut(store);
     keepPage();
     return () => {
       stop();
+      stopFollowing();
       void device.close();
       store.dispatch(deviceChanged(NO_DEVICE));
       store.dispatch(api.util.resetApiState());

@@ -50,7 +50,16 @@ export function RecordCard({ record, status, waitsFor }: Standing): ReactElement
   };
   const button = (action: 'fix' | 'edit' | 'resend' | 'discard', onPress: () => void): ReactElement => {
     const label = t(`sync.action.${action}`);
-    return <Button kind="plain" size="small" label={label} spoken={`${label}: ${named}`} onPress={onPress} />;
+    return (
+      <Button
+        kind="plain"
+        size="small"
+        className="min-w-14"
+        label={label}
+        spoken={`${label}: ${named}`}
+        onPress={onPress}
+      />
+    );
   };
 
   return (

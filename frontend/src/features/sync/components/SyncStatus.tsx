@@ -37,7 +37,7 @@ export function SyncStatus(): ReactElement {
     <Card flush edge={red ? 'error' : pending ? 'warning' : undefined}>
       <Pressable
         role="button"
-        aria-label={[title, redText, pendingText, synced].filter(Boolean).join(', ')}
+        aria-label={[title, synced, redText, pendingText].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Outbox')}
         className="flex-row items-center gap-3 px-4 py-3 active:bg-tint"
       >

@@ -24,6 +24,11 @@ export class Pacer {
     void this.run();
   }
 
+  /** Ends a backoff, since a round has gone through. */
+  recover(): void {
+    if (this.failedRounds) this.wake();
+  }
+
   stop(): void {
     clearTimeout(this.timer);
     this.turn += 1;
