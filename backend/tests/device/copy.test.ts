@@ -4,7 +4,7 @@ import { DAY_MS, recordId, standingsOf } from '@aquafarm/domain';
 import { pauseAfter } from '../../../frontend/src/features/sync/device/pacing';
 import { ago, eventInput, newEmail, type FarmCaller } from '../../testing/client';
 import { startStandIn, type StandIn } from '../../testing/standIn';
-import { NO_ANSWER, Phone, deaths } from './phone';
+import { NO_ANSWER, Phone, deaths, refusalOf } from './phone';
 
 let server: StandIn;
 before(async () => (server = await startStandIn()));
@@ -109,10 +109,13 @@ test('on a full disk the copy is shortened, then dropped, before a record is ref
   await phone.start();
   assert.deepEqual([phone.count(batch), phone.farm.books[batch].lines.length], [929, 1]);
 
-  let last: any;
+  let last;
   while ((last = await enter()).status === 'pending');
   const queued = phone.records.length;
-  assert.deepEqual([last.refusal.code, disk.keys('/copy/'), disk.keys('outbox').length], ['storage_full', [], queued]);
+  assert.deepEqual(
+    [refusalOf(last)?.code, disk.keys('/copy/'), disk.keys('outbox').length],
+    ['storage_full', [], queued],
+  );
   disk.refuses = () => true;
   await phone.signal(true);
   assert.deepEqual([(await farm.batch(batch)).count_current, phone.records], [930 - queued, []]);
@@ -122,7 +125,7 @@ test('entries that fit the disk only in part are not queued at all', async () =>
   const { phone, batch } = await pond();
   const [fits, doesNot] = [deaths(batch, ago(1), 1), deaths(batch, ago(1), 2)];
   phone.disk.refuses = (key) => key.includes(recordId(doesNot));
-  assert.equal(((await phone.enter(fits, doesNot)) as any).refusal.code, 'storage_full');
+  assert.equal(refusalOf(await phone.enter(fits, doesNot))?.code, 'storage_full');
   assert.deepEqual([phone.records, phone.disk.keys('outbox')], [[], []]);
 });
 
@@ -149,7 +152,7 @@ test('an entry older than the phone’s book is queued unjudged, or judged once 
   await phone.device.discard([recordId(late)]);
   await phone.signal(true);
   await phone.device.fetchBook(batch, ago(200));
-  assert.equal((phone.device.preview([late])[0] as any).refusal.code, 'breaks_later_event');
+  assert.equal(refusalOf(phone.device.preview([late])[0])?.code, 'breaks_later_event');
 });
 
 test('a book that another tab left stale, or that is damaged, is pulled again', async () => {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { recordId, standingsOf } from '@aquafarm/domain';
 import { addLot, onHand } from '../../src/feed/__tests__/fixtures';
 import { startStandIn } from '../../testing/standIn';
-import { Phone, changed } from './phone';
+import { Phone, changed, type EventEntry } from './phone';
 
 test('a queue kept by release 0.1.0 opens, counts, and is sent', async (t) => {
   const server = await startStandIn();
@@ -21,13 +21,13 @@ test('a queue kept by release 0.1.0 opens, counts, and is sent', async (t) => {
   for (const [key, value] of Object.entries(JSON.parse(kept))) phone.disk.values.set(key, JSON.stringify(value));
 
   await phone.start();
-  const batch = (phone.records[0].body as any).batch_id;
+  const batch = (phone.records[0] as EventEntry).body.batch_id;
   const statuses = standingsOf(phone.records).map(({ status }) => status);
   assert.deepEqual(statuses, [...Array(7).fill('pending'), 'red', 'waiting']);
   assert.deepEqual([phone.count(batch), phone.farm.feed_lots[lot].kg_on_hand], [1000, 22.5]);
 
   await phone.sync();
-  const [red, waiting] = phone.records as any[];
+  const [red, waiting] = phone.records as EventEntry[];
   await phone.enter(changed(red, { count: 400 }));
   assert.deepEqual([(await farm.batch(batch)).count_current, await onHand(farm, lot), phone.records], [600, 22.5, []]);
   assert.equal((await farm.timeline(waiting.body.batch_id))[0].id, recordId(waiting));

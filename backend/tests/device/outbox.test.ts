@@ -5,7 +5,19 @@ import { Refusal, recordId, recordsBuiltOn, standingsOf, type Entry } from '@aqu
 import { addLot, moveInput, onHand } from '../../src/feed/__tests__/fixtures';
 import { Caller, ago, dayAgo } from '../../testing/client';
 import { startStandIn, type StandIn } from '../../testing/standIn';
-import { NO_ANSWER, Phone, changed, correction, deaths, deletion, event, split, stocking } from './phone';
+import {
+  NO_ANSWER,
+  Phone,
+  changed,
+  correction,
+  deaths,
+  deletion,
+  event,
+  recordsIn,
+  refusalOf,
+  split,
+  stocking,
+} from './phone';
 
 let server: StandIn;
 before(async () => (server = await startStandIn()));
@@ -21,7 +33,6 @@ async function pond() {
 }
 
 const statuses = (phone: Phone) => standingsOf(phone.records).map(({ status }) => status);
-const refusalOf = (entered: any) => entered.refusal?.code;
 
 test('the stand-in lets anyone in with a fixed token, and delays when told to', async () => {
   const signIn = (password: string) => new Caller([server.url]).post('/auth/signin', { email: 'a@b.cm', password });
@@ -40,7 +51,7 @@ test('online, an entry is stored before its form closes, and a refused one is no
   const { farm, phone, batch, stored } = await pond();
   assert.deepEqual(await phone.enter(deaths(batch, ago(2), 10)), { status: 'stored' });
   await farm.enter(batch, 'mortality', ago(2), { count: 900 });
-  assert.equal(refusalOf(await phone.enter(deaths(batch, ago(1), 500))), 'exceeds_count');
+  assert.equal(refusalOf(await phone.enter(deaths(batch, ago(1), 500)))?.code, 'exceeds_count');
   assert.deepEqual([await stored(), phone.count(batch), phone.disk.keys('outbox')], [90, 90, []]);
 });
 
@@ -53,7 +64,7 @@ test('a chain entered with no signal counts at once, outlives a restart, and is 
   await phone.enter(split(parent, ago(8), unit, 200, child));
   const sampling = event(child, 'sampling', ago(7), { sample_count: 10, total_weight_g: 80 });
   assert.deepEqual(await phone.enter(sampling), { status: 'pending' });
-  assert.equal(refusalOf(await phone.enter(deaths(child, ago(6), 201))), 'exceeds_count');
+  assert.equal(refusalOf(await phone.enter(deaths(child, ago(6), 201)))?.code, 'exceeds_count');
 
   await phone.start();
   assert.deepEqual([phone.count(parent), phone.count(child), phone.records.length], [300, 200, 3]);
@@ -69,8 +80,8 @@ test('a pending treatment holds a harvest on the spot', async () => {
   await phone.enter(
     event(batch, 'health', ago(3), { kind: 'treatment', start: dayAgo(3), end: dayAgo(2), withdrawal_days: 10 }),
   );
-  const entered: any = await phone.enter(event(batch, 'harvest', ago(1), { count: 5, total_kg: 1 }));
-  assert.equal(entered.refusal.allowed_on, dayAgo(-8));
+  const entered = await phone.enter(event(batch, 'harvest', ago(1), { count: 5, total_kg: 1 }));
+  assert.equal(refusalOf(entered)?.allowed_on, dayAgo(-8));
 });
 
 test('after a lost reply nothing is doubled, on the server or at any moment on the screen', async () => {
@@ -83,7 +94,7 @@ test('after a lost reply nothing is doubled, on the server or at any moment on t
     status: 'pending',
   });
   assert.deepEqual([await stored(), statuses(phone)], [990, ['pending', 'pending']]);
-  assert.equal(refusalOf(await phone.enter(changed(loss, { count: 11 }))), 'already_replaced');
+  assert.equal(refusalOf(await phone.enter(changed(loss, { count: 11 })))?.code, 'already_replaced');
   await (await phone.start()).sync();
   await phone.sync();
   assert.deepEqual([await stored(), await onHand(farm, lot), phone.records], [990, 25, []]);
@@ -98,7 +109,8 @@ test('saving one form twice records once, and its preview does not count it twic
   await phone.signal(false);
   const loss = deaths(batch, ago(1), 600);
   await Promise.all([phone.enter(loss), phone.enter(loss)]);
-  assert.equal((phone.device.preview([loss])[0] as any).after.books[batch].batch.state.count, 400);
+  const [trial] = phone.device.preview([loss]);
+  assert.equal(trial.outcome === 'fits' && trial.after.books[batch].batch.state.count, 400);
   await phone.signal(true);
   assert.deepEqual([await phone.enter(loss), await stored()], [{ status: 'stored' }, 400]);
 });
@@ -139,7 +151,9 @@ test('a feeding that lacks the stock of a red receipt waits for it', async () =>
   const lot = await addLot(farm, 0);
   await phone.sync();
   await phone.signal(false);
-  const receipt = { path: '/stock-moves', body: moveInput(lot, 9, { reason: 'x'.repeat(2001) }) } as any;
+  const receipt = { path: '/stock-moves', body: moveInput(lot, 9, { reason: 'x'.repeat(2001) }) } as Entry & {
+    path: '/stock-moves';
+  };
   await phone.enter(receipt, event(batch, 'feeding', ago(1), { feed_lot_id: lot, kg: 2 }));
   await phone.signal(true);
   assert.deepEqual(statuses(phone), ['red', 'waiting']);
@@ -173,7 +187,7 @@ test('a pending entry cannot be changed so that a later pending one breaks', asy
   await phone.enter(start, deaths(batch, ago(8), 400));
   const line = phone.line(batch, recordId(start));
   for (const entry of [changed(start, { count: 300 }), correction(line, { count: 300 }), deletion(line)]) {
-    assert.equal(refusalOf(await phone.enter(entry)), 'breaks_later_event');
+    assert.equal(refusalOf(await phone.enter(entry))?.code, 'breaks_later_event');
   }
   assert.equal(phone.count(batch), 100);
 });
@@ -218,7 +232,7 @@ test('a weak signal makes the calls smaller until they get through', async () =>
   const { phone, batch, stored } = await pond();
   await phone.signal(false);
   await phone.enter(...Array.from({ length: 200 }, () => deaths(batch, ago(1), 1)));
-  phone.network = (call: any, send) => (call.body?.records.length > 60 ? Promise.reject(NO_ANSWER) : send(call));
+  phone.network = (call, send) => (recordsIn(call) > 60 ? Promise.reject(NO_ANSWER) : send(call));
   for (let round = 0; round < 6; round += 1) await phone.signal(true);
   assert.deepEqual([await stored(), phone.records], [800, []]);
 });
@@ -227,7 +241,7 @@ test('a record that is malformed, too large, damaged or makes the server fail bl
   const { phone, batch, stored } = await pond();
   await phone.signal(false);
   const noted = (note: string) => event(batch, 'mortality', ago(1), { count: 100, cause: 'disease', note });
-  assert.equal(refusalOf(await phone.enter(noted('x'.repeat(3e6)))), 'too_large');
+  assert.equal(refusalOf(await phone.enter(noted('x'.repeat(3e6))))?.code, 'too_large');
   const [huge, shapeless, cut] = [noted('huge'), noted('shapeless'), noted('cut')];
   await phone.enter(huge, shapeless, cut, noted('poison'), deaths(batch, ago(1), 1), deaths(batch, ago(1), 2));
   const damage = (entry: Entry, change: (text: string) => string) => {

@@ -1,10 +1,18 @@
 // The app's real device code, on a disk in memory, talking to a real server.
-import type { Entry, FarmCopy, LedgerEvent } from '@aquafarm/domain';
+import type { Entry, FarmCopy, LedgerEvent, OutboxRecord, Trial } from '@aquafarm/domain';
 import { randomUUID } from 'node:crypto';
-import { FarmDevice, type DeviceState } from '../../../frontend/src/features/sync/device/farmDevice';
-import { createSend, type Call, type Send } from '../../../frontend/src/services/http';
+import { FarmDevice, type DeviceState, type Entered } from '../../../frontend/src/features/sync/device/farmDevice';
+import { createSend, type Call, type Failure, type Send } from '../../../frontend/src/services/http';
 import type { KeyValueStore } from '../../../frontend/src/services/storage';
 import { eventInput, type FarmCaller } from '../../testing/client';
+
+export type EventEntry = Entry & { path: '/events' };
+
+export const recordsIn = ({ body }: Call): number => (body as { records?: unknown[] })?.records?.length ?? 0;
+
+/** The refusal of an entry, or of its trial. */
+export const refusalOf = (result: Entered | Trial): Failure | undefined =>
+  'refusal' in result ? result.refusal : undefined;
 
 export const NO_ANSWER = { code: 'unreachable', message: 'No answer.' };
 
@@ -14,19 +22,19 @@ export class Disk implements KeyValueStore {
   /** Says which writes fail. */
   refuses = (_key: string, _value: string): boolean => false;
 
-  getAllKeys = async () => [...this.values.keys()];
-  multiGet = async (keys: readonly string[]) =>
-    keys.map((key): [string, string | null] => [key, this.values.get(key) ?? null]);
-  multiRemove = async (keys: readonly string[]) => keys.forEach((key) => this.values.delete(key));
-  multiSet = async (pairs: readonly (readonly [string, string])[]) => {
+  getAllKeys = async (): Promise<string[]> => [...this.values.keys()];
+  multiGet = async (keys: readonly string[]): Promise<[string, string | null][]> =>
+    keys.map((key) => [key, this.values.get(key) ?? null]);
+  multiRemove = async (keys: readonly string[]): Promise<void> => keys.forEach((key) => this.values.delete(key));
+  multiSet = async (pairs: readonly (readonly [string, string])[]): Promise<void> => {
     for (const [key, value] of pairs) {
       if (this.refuses(key, value)) throw new Error('The disk is full.');
       this.values.set(key, value);
     }
   };
 
-  keys = (part: string) => [...this.values.keys()].filter((key) => key.includes(part));
-  size = () => [...this.values].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
+  keys = (part: string): string[] => [...this.values.keys()].filter((key) => key.includes(part));
+  size = (): number => [...this.values].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
 }
 
 export class Phone {
@@ -47,14 +55,14 @@ export class Phone {
   }
 
   /** A phone that has the farm. Given another's disk, it is a second tab. */
-  static async of(user: FarmCaller, disk?: Disk) {
+  static async of(user: FarmCaller, disk?: Disk): Promise<Phone> {
     const phone = await new Phone(user, disk).start();
     await phone.sync();
     return phone;
   }
 
   /** Starts the app from what is on disk. */
-  async start() {
+  async start(): Promise<this> {
     await this.device?.close();
     const send = (call: Call) => {
       this.calls.push(call);
@@ -74,35 +82,35 @@ export class Phone {
     return this;
   }
 
-  async signal(hasSignal: boolean) {
+  async signal(hasSignal: boolean): Promise<void> {
     this.hasSignal = hasSignal;
     await this.sync();
   }
 
-  sync = () => this.device.sync();
-  enter = (...entries: Entry[]) => this.device.enter(entries);
-  count = (batchId: string) => this.farm.books[batchId]?.batch.state.count;
-  line = (batchId: string, id: string) => this.farm.books[batchId].lines.find((line) => line.id === id)!;
+  sync = (): Promise<void> => this.device.sync();
+  enter = (...entries: Entry[]): Promise<Entered> => this.device.enter(entries);
+  count = (batchId: string): number | undefined => this.farm.books[batchId]?.batch.state.count;
+  line = (batchId: string, id: string): LedgerEvent => this.farm.books[batchId].lines.find((line) => line.id === id)!;
   /** How many records each `POST /sync` carried. */
-  syncSizes = () => this.calls.filter(({ url }) => url === '/sync').map(({ body }: any) => body.records.length);
+  syncSizes = (): number[] => this.calls.filter(({ url }) => url === '/sync').map(recordsIn);
 
   get farm(): FarmCopy {
     return this.device.state.farm!;
   }
 
-  get records() {
+  get records(): OutboxRecord[] {
     return this.device.state.records;
   }
 }
 
-export function event(...args: Parameters<typeof eventInput>): Entry & { path: '/events' } {
+export function event(...args: Parameters<typeof eventInput>): EventEntry {
   return { path: '/events', body: eventInput(...args) };
 }
 
-export const deaths = (batchId: string, at: string, count: number) =>
+export const deaths = (batchId: string, at: string, count: number): EventEntry =>
   event(batchId, 'mortality', at, { count, cause: 'disease' });
 
-export function stocking(unit_id: string, at: string, count: number, payload: object = {}) {
+export function stocking(unit_id: string, at: string, count: number, payload: object = {}): EventEntry {
   const fish = { species: 'Tilapia', hatchery: 'Sanaga', avg_weight_g: 5 };
   return event(randomUUID(), 'stocking', at, { ...fish, unit_id, count, ...payload });
 }
@@ -113,11 +121,11 @@ export function split(
   target_unit_id: string,
   count: number,
   child_batch_id: string = randomUUID(),
-) {
+): EventEntry {
   return event(batchId, 'transfer', at, { mode: 'split', target_unit_id, child_batch_id, count });
 }
 
-export function correction(original: LedgerEvent, payload: object): Entry & { path: '/events' } {
+export function correction(original: LedgerEvent, payload: object): EventEntry {
   const { batch_id, type, at, id } = original;
   return { ...event(batch_id, type, at, { ...original.payload, ...payload }, { replaces: id }), original };
 }
@@ -127,10 +135,10 @@ export function deletion(original: LedgerEvent): Entry {
 }
 
 /** The entry as its form saves it after a change. */
-export function changed(entry: Entry & { path: '/events' }, payload: object): Entry & { path: '/events' } {
+export function changed(entry: EventEntry, payload: object): EventEntry {
   return {
     path: '/events',
     original: entry.original,
-    body: { ...entry.body, payload: { ...entry.body.payload, ...payload } } as any,
+    body: { ...entry.body, payload: { ...entry.body.payload, ...payload } } as EventEntry['body'],
   };
 }

@@ -125,7 +125,11 @@ for (const seed of SEEDS) {
     const events = await db.selectFrom('events').selectAll().where('farm_id', '=', farm.id).execute();
     const moves = await db.selectFrom('stock_moves').selectAll().where('farm_id', '=', farm.id).execute();
     const readings = await db.selectFrom('readings').selectAll().where('farm_id', '=', farm.id).execute();
-    const rows: any[] = [...events, ...moves.filter(({ kind }) => kind !== 'feeding'), ...readings];
+    const rows: { id: string; client_id?: string | null }[] = [
+      ...events,
+      ...moves.filter(({ kind }) => kind !== 'feeding'),
+      ...readings,
+    ];
     for (const [id, entry] of promised) {
       const copies =
         entry.path === '/event-deletions'
@@ -135,7 +139,7 @@ for (const seed of SEEDS) {
     }
     assert.ok(rows.length > 40 && unsent.size > 0, `${rows.length} stored and ${unsent.size} unsent prove little`);
 
-    const fresh = (await Phone.of(farm, undefined)).farm;
+    const fresh = (await Phone.of(farm)).farm;
     const figures = ({ books, feed_lots, units }: typeof fresh) => {
       return {
         feed_lots,

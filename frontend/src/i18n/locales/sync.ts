@@ -29,7 +29,7 @@ export const en = {
   action: { fix: 'Fix', edit: 'Edit', resend: 'Send again', discard: 'Discard' },
   discard: {
     title: 'Discard this record?',
-    lost: 'It has not reached the server, and will be gone for good.',
+    lost: 'The server does not have it, so it will be gone for good.',
     maybeStored: 'It may have reached the server already. If it did, it stays there and shows after the next sync.',
     withOthers_one: '{{count, number}} record that depends on it is discarded too.',
     withOthers_other: '{{count, number}} records that depend on it are discarded too.',
@@ -87,7 +87,7 @@ export const fr: typeof en = {
   action: { fix: 'Corriger', edit: 'Modifier', resend: 'Renvoyer', discard: 'Supprimer' },
   discard: {
     title: 'Supprimer cette saisie ?',
-    lost: 'Elle n’est pas arrivée au serveur et sera perdue pour de bon.',
+    lost: 'Le serveur ne l’a pas enregistrée : elle sera perdue pour de bon.',
     maybeStored:
       'Elle est peut-être déjà arrivée au serveur. Dans ce cas, elle y reste et apparaît à la prochaine synchronisation.',
     withOthers_one: '{{count, number}} saisie qui en dépend est supprimée aussi.',
