@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon, IconTile, type IconName } from './Icon';
-import { Text } from './Text';
+import { RowText } from './Text';
 import type { Tone } from './tones';
 
 export interface Action {
@@ -22,14 +22,7 @@ export function ActionRow({ icon, label, detail, tone, onPress, first }: Action 
       className={`min-h-[72px] flex-row items-center gap-3 px-4 py-2 active:bg-tint ${first ? '' : 'border-t border-divider'}`}
     >
       <IconTile name={icon} tone={tone} round />
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowText name={label} detail={detail} />
       <Icon name="chevron-forward" color="muted" />
     </Pressable>
   );

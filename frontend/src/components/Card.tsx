@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconTile, type IconName } from './Icon';
-import { Heading, Text } from './Text';
+import { Heading, RowText, Text } from './Text';
 import { TONES, type Tone } from './tones';
 
 interface CardProps {
@@ -105,14 +105,7 @@ export function ListCard(props: ListCardProps): ReactElement {
   const body = (
     <>
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="section">{title}</Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <RowText variant="section" name={title} detail={subtitle} />
         <IconTile name={icon} tone={tone} />
       </View>
       {badges ? <View className="flex-row flex-wrap gap-2">{badges}</View> : null}

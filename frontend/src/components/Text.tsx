@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, View, type TextProps } from 'react-native';
 
 const VARIANTS = {
   display: 'font-bold text-[32px] leading-10',
@@ -39,5 +39,27 @@ export function Heading({ children, className }: { children: string; className?:
     <Text variant="section" role="heading" aria-level={2} className={className}>
       {children}
     </Text>
+  );
+}
+
+/** The text of a row: a name over a muted line. It takes the room that the row has left. */
+export function RowText({
+  name,
+  detail,
+  variant = 'strong',
+}: {
+  name: string;
+  detail?: string;
+  variant?: 'strong' | 'section';
+}): ReactElement {
+  return (
+    <View className="flex-1">
+      <Text variant={variant}>{name}</Text>
+      {detail ? (
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
   );
 }

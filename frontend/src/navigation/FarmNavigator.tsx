@@ -22,9 +22,7 @@ export function FarmNavigator(): ReactElement {
   const profile = useProfile();
   // Kept as it was at the start: the container mounts anew if its initial state is taken away.
   const [isNewFarm] = useState(useAppSelector((state) => state.session.isNewFarm));
-  const names = (Object.keys(ABILITY_FOR) as ScreenName[]).filter(
-    (name) => SCREENS[name] && can(profile, ABILITY_FOR[name]),
-  );
+  const names = (Object.keys(ABILITY_FOR) as ScreenName[]).filter((name) => can(profile, ABILITY_FOR[name]));
   return (
     <NavigationContainer
       linking={FARM_LINKS}

@@ -30,7 +30,7 @@ export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   const { bottom } = useSafeAreaInsets();
-  const names = (Object.keys(TABS) as TabName[]).filter((name) => SCREENS[name] && TABS[name].isFor(profile));
+  const names = (Object.keys(TABS) as TabName[]).filter((name) => TABS[name].isFor(profile));
   return (
     <Tab.Navigator
       screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}

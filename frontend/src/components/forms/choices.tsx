@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Pills, type Option } from '../Pills';
-import { Text } from '../Text';
+import { RowText } from '../Text';
 import { Field, useField, type FieldProps } from './Field';
 import { Select } from './Select';
 
@@ -50,14 +50,7 @@ export function TickCard({ role, label, detail, icon, checked, onPress }: TickCa
       className={`min-h-[50px] flex-row items-center gap-3 rounded-lg border px-3 py-2 active:opacity-70 ${checked ? 'border-green bg-tint' : 'border-line bg-white'}`}
     >
       {icon && <Icon name={icon} />}
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowText name={label} detail={detail} />
       <Icon name={TICKS[role][checked ? 1 : 0]} size={24} color={checked ? 'green' : 'muted'} />
     </Pressable>
   );
