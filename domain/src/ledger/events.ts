@@ -4,7 +4,6 @@ import type { Parcel } from './batch';
 import type * as schemas from './schemas';
 
 export type EventType = (typeof schemas.EVENT_TYPES)[number];
-export type TransferMode = (typeof schemas.TRANSFER_MODES)[number];
 export type HealthKind = (typeof schemas.HEALTH_KINDS)[number];
 
 export interface Payloads {

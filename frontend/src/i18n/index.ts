@@ -5,6 +5,7 @@ import * as accounts from './locales/accounts';
 import * as batches from './locales/batches';
 import * as common from './locales/common';
 import * as entry from './locales/entry';
+import * as events from './locales/events';
 import * as farms from './locales/farms';
 import * as feed from './locales/feed';
 import * as lineage from './locales/lineage';
@@ -26,6 +27,7 @@ const AREAS = {
   farms,
   sync,
   batches,
+  events,
   entry,
   lineage,
   feed,

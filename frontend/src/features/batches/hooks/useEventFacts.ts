@@ -21,11 +21,11 @@ export function useHealthFacts(): (record: Payloads['health']) => EventFact[] {
     const { dose, start, end, withdrawal_days } = record;
     const release = releaseDayOf(record);
     return stated([
-      [t('batches.field.dose'), dose],
-      [t('batches.field.start'), format.day(start)],
-      [t('batches.field.end'), end ? format.day(end) : !release && t('batches.health.noEnd')],
-      [t('batches.field.withdrawal'), t('common.days', { count: withdrawal_days })],
-      [t('batches.field.release'), release ? format.day(release) : undefined],
+      [t('events.field.dose'), dose],
+      [t('events.field.start'), format.day(start)],
+      [t('events.field.end'), end ? format.day(end) : !release && t('batches.health.noEnd')],
+      [t('events.field.withdrawal'), t('common.days', { count: withdrawal_days })],
+      [t('events.field.release'), release ? format.day(release) : undefined],
     ]);
   };
 }
@@ -40,8 +40,8 @@ export function useEventFacts(codes: Record<string, string>): (event: LedgerEven
   const exact = (value: number | undefined, unit: string): string | undefined =>
     value === undefined ? undefined : `${format.number(value, 4)}\u00a0${unit}`;
   const fish = (count?: number): Pairs[number] => [
-    t('batches.field.fish'),
-    count === undefined ? t('batches.field.allFish') : format.number(count),
+    t('events.field.fish'),
+    count === undefined ? t('events.field.allFish') : format.number(count),
   ];
 
   const ofPayload = (event: LedgerEvent): Pairs => {
@@ -54,41 +54,41 @@ export function useEventFacts(codes: Record<string, string>): (event: LedgerEven
           fish(payload.count),
           [t('batches.figure.weight'), exact(payload.avg_weight_g, 'g')],
           [t('batches.figure.hatchery', { count: 1 }), payload.hatchery],
-          [t('batches.field.seedLot'), payload.seed_lot],
-          [t('batches.field.code'), payload.code],
+          [t('events.field.seedLot'), payload.seed_lot],
+          [t('events.field.code'), payload.code],
         ];
       case 'sampling':
-        return [fish(payload.sample_count), [t('batches.field.totalWeight'), exact(payload.total_weight_g, 'g')]];
+        return [fish(payload.sample_count), [t('events.field.totalWeight'), exact(payload.total_weight_g, 'g')]];
       case 'mortality':
-        return [fish(payload.count), [t('batches.field.cause'), words.cause(payload.cause)]];
+        return [fish(payload.count), [t('events.field.cause'), words.cause(payload.cause)]];
       case 'transfer': {
         const receiver = receiverOf(event) ?? '';
         return [
           fish(payload.mode === 'whole' ? undefined : payload.count),
-          [t('batches.field.toUnit'), payload.mode !== 'merge' && units[payload.target_unit_id]?.name],
-          [t('batches.field.toBatch'), books[receiver]?.batch.code ?? codes[receiver]],
+          [t('events.field.toUnit'), payload.mode !== 'merge' && units[payload.target_unit_id]?.name],
+          [t('events.field.toBatch'), books[receiver]?.batch.code ?? codes[receiver]],
           [t('batches.figure.weight'), payload.mode !== 'whole' && exact(payload.avg_weight_g, 'g')],
         ];
       }
       case 'harvest':
         return [
           fish(payload.count),
-          [t('batches.field.estimated'), payload.count_estimated && t('batches.field.yes')],
-          [t('batches.field.totalWeight'), exact(payload.total_kg, 'kg')],
-          [t('batches.field.final'), payload.final && t('batches.field.yes')],
-          [t('batches.field.buyer'), payload.buyer],
+          [t('events.field.estimated'), payload.count_estimated && t('events.field.yes')],
+          [t('events.field.totalWeight'), exact(payload.total_kg, 'kg')],
+          [t('events.field.final'), payload.final && t('events.field.yes')],
+          [t('events.field.buyer'), payload.buyer],
         ];
       case 'recount':
         return [fish(payload.count)];
       case 'feeding':
         return [
-          [t('batches.field.feedLot'), feed_lots[payload.feed_lot_id]?.product],
+          [t('events.field.feedLot'), feed_lots[payload.feed_lot_id]?.product],
           [t('batches.figure.feed'), exact(payload.kg, 'kg')],
         ];
       case 'health':
         return [
-          [t('batches.field.kind'), t(`common.eventType.${payload.kind}`)],
-          [t('batches.field.product'), payload.product],
+          [t('events.field.kind'), t(`common.eventType.${payload.kind}`)],
+          [t('events.field.product'), payload.product],
           ...healthFacts(payload).map(({ label, value }): Pairs[number] => [label, value]),
         ];
     }
@@ -96,7 +96,7 @@ export function useEventFacts(codes: Record<string, string>): (event: LedgerEven
 
   return (event) =>
     stated([
-      [t('batches.field.happened'), event.type === 'stocking' ? format.dayOf(event.at) : format.moment(event.at)],
+      [t('events.field.happened'), event.type === 'stocking' ? format.dayOf(event.at) : format.moment(event.at)],
       ...ofPayload(event),
       [t('common.note'), event.payload.note],
     ]);

@@ -35,7 +35,7 @@ export function useEventRecord(batchId: string, eventId: string): EventRecord {
   return {
     versions: versionsOf(eventId, { ...sources, stored: history?.versions ?? [] }),
     codes: { ...books[batchId]?.codes, ...history?.codes },
-    nameOf: (id = '') => people[id] ?? history?.people[id] ?? t('batches.field.someone'),
+    nameOf: (id = '') => people[id] ?? history?.people[id] ?? t('events.field.someone'),
     isLocked: (event) => batchesOf(event).some((id) => books[id]?.batch.closed ?? history?.locked),
     error: query.isFetching ? undefined : query.error,
     retry: query.refetch,

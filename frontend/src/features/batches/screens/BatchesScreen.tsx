@@ -63,7 +63,7 @@ export function BatchesScreen({ navigation }: ScreenProps<'Batches'>): ReactElem
           tone="error"
           title={t('batches.breach.ofBatch', { code })}
           action={{
-            label: t('batches.event.openBatch', { code }),
+            label: t('events.event.openBatch', { code }),
             onPress: () => navigation.navigate('BatchDetail', { batchId: id }),
           }}
         />

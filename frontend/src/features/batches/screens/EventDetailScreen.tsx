@@ -29,14 +29,14 @@ function useLinks(event: ShownEvent, codes: EventRecord['codes']): Action[] {
     const code = batch?.code ?? codes[batchId];
     const onPress = (): void => navigation.push('BatchDetail', { batchId });
     return code && !batch?.removed
-      ? [{ icon: 'fish-outline', label: t('batches.event.openBatch', { code }), onPress }]
+      ? [{ icon: 'fish-outline', label: t('events.event.openBatch', { code }), onPress }]
       : [];
   });
   if (!canRecall || (event.type !== 'harvest' && event.type !== 'health')) return links;
   const recall: Action = {
     icon: 'megaphone-outline',
     label: t('batches.action.recall'),
-    detail: t(`batches.event.recall.${event.type}`),
+    detail: t(`events.event.recall.${event.type}`),
     onPress: () =>
       navigation.navigate('Recall', event.type === 'harvest' ? { harvestId: event.id } : { healthId: event.id }),
   };
@@ -92,13 +92,13 @@ function EventDetail({ event, record, onShow }: EventDetailProps): ReactElement 
           <Fact key={fact.label} {...fact} />
         ))}
         <View className="gap-3 border-t border-divider pt-3">
-          <Fact label={t('batches.field.by')} value={nameOf(event.user_id)} />
-          <Fact label={t('batches.field.entered')} value={format.moment(event.entered_at)} />
+          <Fact label={t('events.field.by')} value={nameOf(event.user_id)} />
+          <Fact label={t('events.field.entered')} value={format.moment(event.entered_at)} />
         </View>
       </Card>
       {canChange && (
         <View className="flex-row flex-wrap gap-3">
-          <Button icon="pencil" label={t('batches.event.correct')} onPress={correct} className="grow-[2]" />
+          <Button icon="pencil" label={t('events.event.correct')} onPress={correct} className="grow-[2]" />
           {canDelete && (
             <Button
               kind="dangerOutline"
@@ -112,7 +112,7 @@ function EventDetail({ event, record, onShow }: EventDetailProps): ReactElement 
       )}
       {canChange && !canDelete && (
         <Text variant="small" tone="muted">
-          {t('batches.event.onlyAdmin')}
+          {t('events.event.onlyAdmin')}
         </Text>
       )}
       {(versions.length > 1 || event.replaces !== undefined) && (

@@ -43,7 +43,7 @@ export function DeleteSheet({ event, sentence, isInView, onClose, onDeleted }: D
 
   if (!isInView) return null;
   return (
-    <Sheet title={t('batches.event.deleteTitle')} onClose={onClose}>
+    <Sheet title={t('events.event.deleteTitle')} onClose={onClose}>
       <Text variant="strong">{sentence}</Text>
       {failure ? (
         <Notice tone="error" text={refusalText(failure)} action={wayOut(failure)} />
@@ -54,11 +54,11 @@ export function DeleteSheet({ event, sentence, isInView, onClose, onDeleted }: D
         <TextField
           name="reason"
           label={t('common.reason')}
-          hint={t('batches.event.deleteHint')}
-          suggestions={USUAL_REASONS.map((name) => t(`batches.event.reasons.${name}`))}
+          hint={t('events.event.deleteHint')}
+          suggestions={USUAL_REASONS.map((name) => t(`events.event.reasons.${name}`))}
         />
       </FormProvider>
-      <Button kind="danger" size="large" label={t('batches.event.deleteYes')} busy={isBusy} onPress={submit} />
+      <Button kind="danger" size="large" label={t('events.event.deleteYes')} busy={isBusy} onPress={submit} />
     </Sheet>
   );
 }

@@ -32,7 +32,7 @@ export function EventNotices({ event, record, onShowLatest }: EventNoticesProps)
       {refusal && (
         <Notice
           tone="error"
-          title={t(unsent === 'red' ? 'batches.event.refused' : 'batches.event.changeRefused')}
+          title={t(unsent === 'red' ? 'events.event.refused' : 'events.event.changeRefused')}
           text={refusalText(refusal)}
           action={{ label: t('screens.Outbox'), onPress: () => navigation.navigate('Outbox') }}
         />
@@ -41,20 +41,20 @@ export function EventNotices({ event, record, onShowLatest }: EventNoticesProps)
         <Notice
           tone="warning"
           icon="time-outline"
-          title={t('batches.event.replaced')}
-          action={{ label: t('batches.event.toCurrent'), onPress: onShowLatest }}
+          title={t('events.event.replaced')}
+          action={{ label: t('events.event.toCurrent'), onPress: onShowLatest }}
         />
       ) : null}
       {deleted_at && !replaced_by ? (
         <Notice
           tone="warning"
           icon="trash-outline"
-          title={t('batches.event.deleted', { who: record.nameOf(deleted_by), when: format.moment(deleted_at) })}
-          text={reason ? t('batches.event.because', { reason }) : undefined}
+          title={t('events.event.deleted', { who: record.nameOf(deleted_by), when: format.moment(deleted_at) })}
+          text={reason ? t('events.event.because', { reason }) : undefined}
         />
       ) : null}
       {(unsent === 'pending' || (unsent === 'removal' && !replaced_by)) && (
-        <Notice icon="cloud-upload-outline" title={t('common.pending')} text={t('batches.event.pending')} />
+        <Notice icon="cloud-upload-outline" title={t('common.pending')} text={t('events.event.pending')} />
       )}
       {record.isLocked(event) && <Notice tone="neutral" icon="lock-closed" text={t('batches.closing.notice')} />}
     </>

@@ -28,7 +28,7 @@ export function VersionsCard({ record, shownId, onShow }: VersionsCardProps): Re
     const [was, now] = [valuesOf(before), valuesOf(after)];
     return [...new Set([...now.keys(), ...was.keys()])]
       .filter((label) => was.get(label) !== now.get(label))
-      .map((label) => t('batches.event.change', { label, was: was.get(label) ?? '—', now: now.get(label) ?? '—' }));
+      .map((label) => t('events.event.change', { label, was: was.get(label) ?? '—', now: now.get(label) ?? '—' }));
   };
 
   const rows = versions.map((version, n) => {
@@ -43,8 +43,8 @@ export function VersionsCard({ record, shownId, onShow }: VersionsCardProps): Re
         className="flex-row items-center gap-3 border-t border-divider px-4 py-3 active:bg-tint"
       >
         <View className="flex-1 gap-0.5">
-          <Text variant="strong">{t(replaces ? 'batches.event.correction' : 'batches.event.first')}</Text>
-          {[...told, ...(reason ? [t('batches.event.because', { reason })] : [])].map((line) => (
+          <Text variant="strong">{t(replaces ? 'events.event.correction' : 'events.event.first')}</Text>
+          {[...told, ...(reason ? [t('events.event.because', { reason })] : [])].map((line) => (
             <Text key={line} variant="small">
               {line}
             </Text>
@@ -53,17 +53,17 @@ export function VersionsCard({ record, shownId, onShow }: VersionsCardProps): Re
             {`${nameOf(user_id)}\n${format.moment(entered_at)}`}
           </Text>
         </View>
-        {id === shownId ? <Badge label={t('batches.event.shown')} /> : <Icon name="chevron-forward" color="muted" />}
+        {id === shownId ? <Badge label={t('events.event.shown')} /> : <Icon name="chevron-forward" color="muted" />}
       </Pressable>
     );
   });
 
   return (
-    <Card flush title={t('batches.event.versions')}>
+    <Card flush title={t('events.event.versions')}>
       {rows.reverse()}
       {versions[0]?.replaces && error ? (
         <Text variant="small" tone="muted" className="border-t border-divider px-4 py-3">
-          {t('batches.event.versionsNeedSignal')}
+          {t('events.event.versionsNeedSignal')}
         </Text>
       ) : null}
     </Card>

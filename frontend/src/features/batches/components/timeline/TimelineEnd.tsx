@@ -21,10 +21,10 @@ export function TimelineEnd({ book, filter, timeline }: TimelineEndProps): React
 
   const feedingsSince = (filter.type ?? 'feeding') === 'feeding' && feedingsKnownSince(book);
   const lacks = [
-    book.opening && t('batches.timeline.lacksOlder', { day: format.moment(book.opening.place.at) }),
-    feedingsSince && t('batches.timeline.lacksFeedings', { day: format.moment(feedingsSince) }),
-    book.batch.state.totals.moved_in > 0 && t('batches.timeline.lacksInherited'),
-    filter.deleted && t('batches.timeline.lacksDeleted'),
+    book.opening && t('events.timeline.lacksOlder', { day: format.moment(book.opening.place.at) }),
+    feedingsSince && t('events.timeline.lacksFeedings', { day: format.moment(feedingsSince) }),
+    book.batch.state.totals.moved_in > 0 && t('events.timeline.lacksInherited'),
+    filter.deleted && t('events.timeline.lacksDeleted'),
   ].filter(Boolean);
 
   if (rest === 'unreachable' && lacks.length > 0) {
@@ -32,8 +32,8 @@ export function TimelineEnd({ book, filter, timeline }: TimelineEndProps): React
       <View className="pt-4">
         <Notice
           icon="cloud-offline-outline"
-          title={t(failure ? 'batches.timeline.failed' : 'batches.timeline.endOfDevice')}
-          text={readTo ? t('batches.timeline.wholeSince', { day: format.moment(readTo) }) : lacks.join(' ')}
+          title={t(failure ? 'events.timeline.failed' : 'events.timeline.endOfDevice')}
+          text={readTo ? t('events.timeline.wholeSince', { day: format.moment(readTo) }) : lacks.join(' ')}
           action={failure && { label: t('common.retry'), onPress: retry }}
         />
       </View>
@@ -43,7 +43,7 @@ export function TimelineEnd({ book, filter, timeline }: TimelineEndProps): React
   const words = rows.length === 0 ? 'none' : filter.type ? 'noOlder' : 'start';
   return (
     <Text variant="small" tone="muted" className="py-6 text-center">
-      {t(`batches.timeline.${words}`)}
+      {t(`events.timeline.${words}`)}
     </Text>
   );
 }

@@ -54,15 +54,15 @@ function DayHeading({ day, isFirst }: { day: Day; isFirst: boolean }): ReactElem
 function Marks({ line }: { line: TimelineLine }): ReactElement | null {
   const { t } = useTranslation();
   const { inherited, seen_in_code: code, unsent, deleted, replaced_by, replaces, hold_breach } = line;
-  const fate = replaced_by ? t('batches.timeline.replaced') : t('batches.timeline.deleted');
+  const fate = replaced_by ? t('events.timeline.replaced') : t('events.timeline.deleted');
   const marks = [
     hold_breach && !deleted && <BreachBadge key="breach" />,
-    inherited && <Badge key="in" tone="neutral" icon="git-branch" label={t('batches.timeline.inherited', { code })} />,
-    unsent === 'red' && <Badge key="red" tone="error" icon="close" label={t('batches.timeline.refused')} />,
+    inherited && <Badge key="in" tone="neutral" icon="git-branch" label={t('events.timeline.inherited', { code })} />,
+    unsent === 'red' && <Badge key="red" tone="error" icon="close" label={t('events.timeline.refused')} />,
     unsent === 'pending' && <PendingBadge key="pending" />,
-    unsent === 'removal' && !replaced_by && <PendingBadge key="gone" label={t('batches.timeline.deletionPending')} />,
+    unsent === 'removal' && !replaced_by && <PendingBadge key="gone" label={t('events.timeline.deletionPending')} />,
     deleted && (!unsent || replaced_by) && <Badge key="deleted" tone="neutral" icon="trash-outline" label={fate} />,
-    replaces && !deleted && <Badge key="new" tone="neutral" icon="pencil" label={t('batches.timeline.corrected')} />,
+    replaces && !deleted && <Badge key="new" tone="neutral" icon="pencil" label={t('events.timeline.corrected')} />,
   ].filter(Boolean);
   return marks.length ? <View className="flex-row flex-wrap gap-1 pt-1">{marks}</View> : null;
 }
@@ -77,7 +77,7 @@ function Line({ line, isFolded, ...edges }: Edges & { line: TimelineLine; isFold
   const remarks = [
     type !== 'stocking' && format.time(line.at),
     words.remark(line),
-    unsent === 'pending' && count === null && t('batches.timeline.uncounted'),
+    unsent === 'pending' && count === null && t('events.timeline.uncounted'),
   ];
   const open = (): void =>
     unsent === 'red'
@@ -96,7 +96,7 @@ function Line({ line, isFolded, ...edges }: Edges & { line: TimelineLine; isFold
         </Text>
         {line.payload.note ? (
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {t('batches.timeline.note', { note: line.payload.note })}
+            {t('events.timeline.note', { note: line.payload.note })}
           </Text>
         ) : null}
         <Marks line={line} />
@@ -104,7 +104,7 @@ function Line({ line, isFolded, ...edges }: Edges & { line: TimelineLine; isFold
       {count !== null && type !== 'feeding' && (
         <View
           role="img"
-          aria-label={t('batches.timeline.after', { count, weight: format.grams(weight_after_g) })}
+          aria-label={t('events.timeline.after', { count, weight: format.grams(weight_after_g) })}
           className="items-end"
         >
           <Text variant="strong" tone={line.inherited ? 'muted' : 'ink'}>
@@ -131,7 +131,7 @@ function Feedings({ row, onToggle, ...edges }: Edges & { row: FeedingsRow; onTog
     <Frame {...edges} mark={unsent} isOpen={isOpen} onPress={onToggle}>
       <EventIcon event={latest} />
       <View className="flex-1">
-        <Text variant="label">{t('batches.timeline.feedings', { count: lines.length, kg: format.kg(kg) })}</Text>
+        <Text variant="label">{t('events.timeline.feedings', { count: lines.length, kg: format.kg(kg) })}</Text>
         <Text variant="caption" tone="muted">
           {`${format.time((lines.at(-1) ?? latest).at)} – ${format.time(latest.at)}`}
         </Text>

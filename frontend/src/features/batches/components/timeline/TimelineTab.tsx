@@ -21,14 +21,14 @@ function DeletedSwitch({ isOn, onPress }: { isOn: boolean; onPress(): void }): R
   return (
     <Pressable
       role="switch"
-      aria-label={t('batches.timeline.showDeleted')}
+      aria-label={t('events.timeline.showDeleted')}
       aria-checked={isOn}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 self-start active:opacity-70"
     >
       <Icon name={isOn ? 'checkbox' : 'square-outline'} size={24} color={isOn ? 'green' : 'muted'} />
       <Text variant="label" className="shrink">
-        {t('batches.timeline.showDeleted')}
+        {t('events.timeline.showDeleted')}
       </Text>
     </Pressable>
   );
@@ -61,7 +61,7 @@ function TimelineList({ book, filter, onFilter }: ListProps): ReactElement {
     [rows, toggle],
   );
 
-  const showAll = { label: t('batches.timeline.showAll'), onPress: () => onFilter({ ...filter, type: undefined }) };
+  const showAll = { label: t('events.timeline.showAll'), onPress: () => onFilter({ ...filter, type: undefined }) };
   return (
     <ListScreen
       data={rows}
@@ -72,7 +72,7 @@ function TimelineList({ book, filter, onFilter }: ListProps): ReactElement {
       onViewableItemsChanged={watch}
       header={pending + red > 0 && <UnsentNotice batchId={book.batch.id} />}
       ListEmptyComponent={
-        rest === 'none' ? <Empty icon="time-outline" title={t('batches.timeline.none')} action={showAll} /> : null
+        rest === 'none' ? <Empty icon="time-outline" title={t('events.timeline.none')} action={showAll} /> : null
       }
       ListFooterComponent={<TimelineEnd book={book} filter={filter} timeline={timeline} />}
     />
@@ -87,7 +87,7 @@ export function TimelineTab({ book }: { book: SharedBook }): ReactElement {
     <>
       <View className="w-full max-w-3xl self-center px-4 pt-3">
         <Pills
-          label={t('batches.timeline.filter')}
+          label={t('events.timeline.filter')}
           options={[{ value: 'all' as const, label: t('common.all') }, ...types]}
           value={filter.type ?? 'all'}
           onChange={(type) => setFilter({ ...filter, type: type === 'all' ? undefined : type })}
