@@ -24,9 +24,27 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const REMEMBERED = 5000;
+
+/** Asking Intl about a zone costs more than all the rules of an entry, and far more with a phone's polyfill. */
+function remembered<Key, Value>(work: (key: Key, tz: string) => Value): (key: Key, tz: string) => Value {
+  const known = new Map<string, Value>();
+  return (key, tz) => {
+    const name = `${key} ${tz}`;
+    if (known.size > REMEMBERED) known.clear();
+    if (!known.has(name)) known.set(name, work(key, tz));
+    return known.get(name) as Value;
+  };
+}
+
+const offsetAtUtcMidnight = remembered((utcDay: number, tz) => tzOffset(tz, new Date(utcDay * DAY_MS)));
+
 function wallClock(at: Instant, tz: string): string {
-  const date = new Date(at);
-  return new Date(date.getTime() + tzOffset(tz, date) * MINUTE_MS).toISOString();
+  const ms = Date.parse(at);
+  const utcDay = Math.floor(ms / DAY_MS);
+  const offset = offsetAtUtcMidnight(utcDay, tz);
+  const clocksChange = offset !== offsetAtUtcMidnight(utcDay + 1, tz);
+  return new Date(ms + (clocksChange ? tzOffset(tz, new Date(ms)) : offset) * MINUTE_MS).toISOString();
 }
 
 export function farmDay(at: Instant, tz: string): Day {
@@ -43,9 +61,7 @@ export function farmInstant(day: Day, time: string, tz: string): Instant {
   return new Date(new TZDate(year, month - 1, date, hours, minutes, tz).getTime()).toISOString();
 }
 
-export function startOfFarmDay(day: Day, tz: string): Instant {
-  return farmInstant(day, '00:00', tz);
-}
+export const startOfFarmDay: (day: Day, tz: string) => Instant = remembered((day, tz) => farmInstant(day, '00:00', tz));
 
 export function endOfFarmDay(day: Day, tz: string): Instant {
   return shiftInstant(startOfFarmDay(shiftDay(day, 1), tz), -1);

@@ -1,5 +1,6 @@
 import { DAY_MS, Refusal, shiftInstant, type Session, type User } from '@aquafarm/domain';
 import type { Context } from '../context';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/schema';
 import { hashSecret, randomToken } from './secrets';
 
@@ -34,14 +35,17 @@ export async function endSession({ db }: Context, token: string): Promise<void> 
   await db.deleteFrom('sessions').where('token_hash', '=', hashSecret(token)).execute();
 }
 
-export async function userOfToken({ db, now }: Context, token: string): Promise<User> {
-  const tokenHash = hashSecret(token);
-  const session = await db
+const sessionsByHash = compiledOnce((db, tokenHash: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .select(['users.id', 'users.email', 'renewed_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('token_hash', '=', tokenHash),
+);
+
+export async function userOfToken({ db, now }: Context, token: string): Promise<User> {
+  const tokenHash = hashSecret(token);
+  const [session] = await sessionsByHash(db, tokenHash);
   const idleMs = session ? Date.parse(now()) - Date.parse(session.renewed_at) : Infinity;
   if (!session || idleMs > SESSION_MS) throw new Refusal('unauthorized', 'Sign in first.');
   if (idleMs > RENEW_EVERY_MS) {

@@ -1,20 +1,27 @@
 import {
+  CHECKPOINT_EVERY,
+  batchesOf,
   bookAtEnd,
+  earliestOf,
   foldText,
   isBefore,
   notFound,
+  reaches,
+  withLine,
   type Batch,
   type Book,
+  type Checkpoint,
   type Deletion,
   type LedgerSource,
   type Place,
   type Rewrite,
   type Verdict,
 } from '@aquafarm/domain';
+import { compiledOnce, insertRows } from '../db/compiled';
 import { inChunks } from '../db/helpers';
 import type { Tables } from '../db/schema';
 import type { FarmWrite, WriteBuffer } from '../farms/farmWrite';
-import { loadBook, placeIs } from './queries';
+import { bookFrom, checkpointBefore, placeIs } from './queries';
 import { batchOfRow, derivedColumns, lookupColumns, rowOfEvent, type NewEventRow } from './rows';
 import type { EventRow } from './tables';
 
@@ -23,16 +30,47 @@ interface HeldBatch {
   /** As the database has it; undefined for a new batch. */
   stored: Batch | undefined;
   rev: number;
+  /** The end of its ledger, once a late entry has needed it. */
+  tail?: Book;
+  /** The stored checkpoints from here on are out of date. */
+  staleFrom?: Place;
+  unwrittenCheckpoints: Checkpoint[];
 }
 
-/** One farm's ledger inside a transaction. What is appended stays in memory until something must read it back. */
+/** Entries are judged from a tail's start, so beyond this length the nearest checkpoint is the cheaper way. */
+const LONGEST_TAIL = 8 * CHECKPOINT_EVERY;
+
+const batchesById = compiledOnce((db, id: string) =>
+  db.selectFrom('batches').select(['farm_id', 'record', 'rev']).where('id', '=', id),
+);
+const eventsById = compiledOnce((db, id: string) => db.selectFrom('events').selectAll().where('id', '=', id));
+const updateRecord = compiledOnce((db, id: string, record: string, rev: number) =>
+  db.updateTable('batches').set({ record, rev }).where('id', '=', id),
+);
+const deleteCheckpoints = compiledOnce((db, batchId: string, at: string, seq: number) =>
+  db.deleteFrom('checkpoints').where('batch_id', '=', batchId).where(placeIs('>=', { at, seq })),
+);
+
+/** A tail with an accepted change in it, or undefined if it has to be read again. */
+function tailAfter(tail: Book, { add, remove, restated }: Verdict, { batch, from }: Rewrite): Book | undefined {
+  if (remove || !reaches(tail, from) || tail.lines.length > LONGEST_TAIL) return undefined;
+  const { opening } = tail;
+  const lines = restated.length
+    ? tail.lines.map((line) => restated.find(({ id }) => id === line.id) ?? line)
+    : tail.lines;
+  // Of the feedings, a book needs only the batch's first.
+  const isSpare =
+    add?.type === 'feeding' && (opening || lines.some((line) => line.type === 'feeding' && isBefore(line, add)));
+  return { batch, opening, lines: add && !isSpare && batchesOf(add).includes(batch.id) ? withLine(lines, add) : lines };
+}
+
+/** One farm's ledger inside a transaction. What is entered stays in memory until something must read it back. */
 export class LedgerStore implements LedgerSource, WriteBuffer {
   readonly tz: string;
   private readonly batches = new Map<string, HeldBatch>();
   private readonly changed = new Set<HeldBatch>();
   private readonly unusedIds = new Set<string>();
-  private events: NewEventRow[] = [];
-  private checkpoints: Tables['checkpoints'][] = [];
+  private readonly events: NewEventRow[] = [];
   /** The ledger's rules and the feed's ask for the same book, one after the other. */
   private lastRead?: { book: Book; from: Place; until?: Place };
 
@@ -44,23 +82,28 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   async batch(id: string): Promise<Batch | undefined> {
     const held = this.batches.get(id);
     if (held) return held.batch;
-    const query = this.write.db.selectFrom('batches').select(['farm_id', 'record', 'rev']).where('id', '=', id);
-    const row = await query.executeTakeFirst();
+    const [row] = await batchesById(this.write.db, id);
     if (!row) return undefined;
     if (row.farm_id !== this.write.farmId) throw notFound('batch');
     const batch = batchOfRow(row);
-    this.batches.set(id, { batch, stored: batch, rev: row.rev });
+    this.batches.set(id, { batch, stored: batch, rev: row.rev, unwrittenCheckpoints: [] });
     return batch;
   }
 
   async book(batch: Batch, from: Place, until?: Place): Promise<Book> {
     const atEnd = bookAtEnd(batch, from);
     if (atEnd) return atEnd;
+    const held = this.batches.get(batch.id) as HeldBatch;
+    if (held.tail && reaches(held.tail, from)) return { ...held.tail, batch };
     const last = this.lastRead;
     if (last?.book.batch === batch && last.from === from && last.until === until) return last.book;
     await this.flush();
-    this.lastRead = { book: await loadBook(this.write.db, batch, from, until), from, until };
-    return this.lastRead.book;
+    const opening = await checkpointBefore(this.write.db, batch.id, from);
+    const isShort = batch.state.lines - (opening?.state.lines ?? 0) <= LONGEST_TAIL;
+    const book = await bookFrom(this.write.db, batch, opening, isShort ? undefined : until);
+    if (isShort) held.tail = book;
+    this.lastRead = { book, from, until };
+    return book;
   }
 
   async codeOwner(code: string): Promise<string | undefined> {
@@ -94,50 +137,60 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   async event(id: string): Promise<EventRow | undefined> {
     if (this.unusedIds.has(id)) return undefined;
     await this.flush();
-    const row = await this.write.db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+    const [row] = await eventsById(this.write.db, id);
     if (row && row.farm_id !== this.write.farmId) throw notFound('event');
     return row;
   }
 
-  put(batch: Batch): void {
-    const held = this.batches.get(batch.id) ?? { batch, stored: undefined, rev: 0 };
+  put(batch: Batch): HeldBatch {
+    const held = this.batches.get(batch.id) ?? { batch, stored: undefined, rev: 0, unwrittenCheckpoints: [] };
     this.batches.set(batch.id, Object.assign(held, { batch, rev: this.write.rev }));
     this.changed.add(held);
+    return held;
   }
 
   /** Keeps an accepted change. `deletion` is written on the event that it removes. */
-  async keep({ add, remove, rewrites, restated }: Verdict, deletion: Deletion): Promise<void> {
+  async keep(verdict: Verdict, deletion: Deletion): Promise<void> {
+    const { add, remove, rewrites, restated } = verdict;
     const { db, farmId, rev } = this.write;
+    if (remove || restated.length) await this.flush();
     if (remove) await db.updateTable('events').set(deletion).where('id', '=', remove.id).execute();
     for (const event of restated) {
       await db.updateTable('events').set(derivedColumns(event)).where('id', '=', event.id).execute();
     }
-    for (const rewrite of rewrites) await this.keepRewrite(rewrite);
+    for (const rewrite of rewrites) this.keepRewrite(verdict, rewrite);
     if (add) {
       this.events.push(rowOfEvent(add, farmId, rev));
       this.unusedIds.delete(add.id);
     }
   }
 
-  private async keepRewrite({ before, batch, from, checkpoints }: Rewrite): Promise<void> {
-    const { db, farmId } = this.write;
+  private keepRewrite(verdict: Verdict, rewrite: Rewrite): void {
+    const { before, batch, from, checkpoints } = rewrite;
+    const held = this.put(batch);
+    held.tail &&= tailAfter(held.tail, verdict, rewrite);
     if (before && !isBefore(before.last, from)) {
-      await db.deleteFrom('checkpoints').where('batch_id', '=', batch.id).where(placeIs('>=', from)).execute();
+      held.staleFrom = earliestOf([from, held.staleFrom ?? from]);
+      held.unwrittenCheckpoints = held.unwrittenCheckpoints.filter(({ place }) => isBefore(place, from));
     }
-    for (const { place, state } of checkpoints) {
-      this.checkpoints.push({ farm_id: farmId, batch_id: batch.id, ...place, state: JSON.stringify(state) });
-    }
-    this.put(batch);
+    held.unwrittenCheckpoints.push(...checkpoints);
   }
 
   async flush(): Promise<void> {
-    const { db } = this.write;
-    for (const held of this.changed) await this.storeBatch(held);
-    for (const rows of inChunks(this.events)) await db.insertInto('events').values(rows).execute();
-    for (const rows of inChunks(this.checkpoints)) await db.insertInto('checkpoints').values(rows).execute();
+    const { db, farmId: farm_id } = this.write;
+    const checkpoints: Tables['checkpoints'][] = [];
+    for (const held of this.changed) {
+      const { batch, staleFrom } = held;
+      await this.storeBatch(held);
+      if (staleFrom) await deleteCheckpoints(db, batch.id, staleFrom.at, staleFrom.seq);
+      for (const { place, state } of held.unwrittenCheckpoints.splice(0)) {
+        checkpoints.push({ farm_id, batch_id: batch.id, at: place.at, seq: place.seq, state: JSON.stringify(state) });
+      }
+      held.staleFrom = undefined;
+    }
     this.changed.clear();
-    this.events = [];
-    this.checkpoints = [];
+    await insertRows(db, 'events', this.events.splice(0));
+    await insertRows(db, 'checkpoints', checkpoints);
   }
 
   private async storeBatch(held: HeldBatch): Promise<void> {
@@ -147,8 +200,13 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
     if (stored) {
       // Setting a column rewrites its indexes even when its value stands.
       const lookupStands = JSON.stringify(lookup) === JSON.stringify(lookupColumns(stored));
-      const columns = lookupStands ? { record, rev } : { ...lookup, record, rev };
-      await db.updateTable('batches').set(columns).where('id', '=', batch.id).execute();
+      if (lookupStands) await updateRecord(db, batch.id, record, rev);
+      else
+        await db
+          .updateTable('batches')
+          .set({ ...lookup, record, rev })
+          .where('id', '=', batch.id)
+          .execute();
     } else {
       await db
         .insertInto('batches')

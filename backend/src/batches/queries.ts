@@ -16,6 +16,7 @@ import {
   type Place,
 } from '@aquafarm/domain';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { compiledOnce } from '../db/compiled';
 import { inChunks } from '../db/helpers';
 import type { Db, Tables } from '../db/schema';
 import { EVENT_COLUMNS, batchOfRow, eventOfRow } from './rows';
@@ -65,6 +66,18 @@ export async function codesOf(db: Db, ids: Iterable<string>): Promise<Record<str
   return codes;
 }
 
+const checkpointsBefore = compiledOnce((db, batchId: string, at: Instant, seq: number, skip: number) =>
+  db
+    .selectFrom('checkpoints')
+    .select(['at', 'seq', 'state'])
+    .where('batch_id', '=', batchId)
+    .where(placeIs('<', { at, seq }))
+    .orderBy('at', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .offset(skip),
+);
+
 /** The last checkpoint ahead of a place, or the one `skip` checkpoints earlier. */
 export async function checkpointBefore(
   db: Db,
@@ -72,16 +85,7 @@ export async function checkpointBefore(
   place: Place,
   skip: number = 0,
 ): Promise<Checkpoint | null> {
-  const row = await db
-    .selectFrom('checkpoints')
-    .select(['at', 'seq', 'state'])
-    .where('batch_id', '=', batchId)
-    .where(placeIs('<', place))
-    .orderBy('at', 'desc')
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .offset(skip)
-    .executeTakeFirst();
+  const [row] = await checkpointsBefore(db, batchId, place.at, place.seq, skip);
   return row ? { place: { at: row.at, seq: row.seq }, state: JSON.parse(row.state) } : null;
 }
 
@@ -99,7 +103,10 @@ export async function linesOf(db: Db, batch: Batch, opening: Checkpoint | null, 
 
 /** The book that `LedgerSource` asks for. */
 export async function loadBook(db: Db, batch: Batch, from: Place, until?: Place): Promise<Book> {
-  const opening = await checkpointBefore(db, batch.id, from);
+  return bookFrom(db, batch, await checkpointBefore(db, batch.id, from), until);
+}
+
+export async function bookFrom(db: Db, batch: Batch, opening: Checkpoint | null, until?: Place): Promise<Book> {
   const lines = await linesOf(db, batch, opening, until);
   if (opening || !batch.tallies.feed_g) return { batch, opening, lines };
   const firstFeeding = await eventsFrom(feedingsOf(db, batch.id).orderBy('at').orderBy('seq').limit(1));

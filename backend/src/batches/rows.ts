@@ -43,13 +43,27 @@ export type NewEventRow = Omit<EventRow, keyof Deletion>;
 
 export function rowOfEvent(event: LedgerEvent, farm_id: string, rev: number): NewEventRow {
   const { id, batch_id, type, at, seq, user_id, entered_at, replaces = null, reason = null, cost = null } = event;
+  const { parcel, hold_breach } = derivedColumns(event);
+  // One literal: spreads here cost more than the insert.
   return {
-    ...{ id, farm_id, batch_id, type, at, seq, rev, user_id, entered_at, replaces, reason, cost },
+    id,
+    farm_id,
+    batch_id,
+    type,
+    at,
+    seq,
+    rev,
+    user_id,
+    entered_at,
+    replaces,
+    reason,
+    cost,
+    parcel,
+    hold_breach,
     receiver_id: receiverOf(event) ?? null,
     is_feeding: toFlag(type === 'feeding'),
     payload: JSON.stringify(event.payload),
     feed_g: event.type === 'feeding' ? toGrams(event.payload.kg) : null,
-    ...derivedColumns(event),
   };
 }
 

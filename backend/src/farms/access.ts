@@ -1,5 +1,7 @@
 import { notFound, requireAbility, type Ability, type Profile, type User } from '@aquafarm/domain';
 import type { Expression } from 'kysely';
+import { compiledOnce } from '../db/compiled';
+import { inChunks } from '../db/helpers';
 import type { Db, Tables } from '../db/schema';
 
 /** A user's standing in one farm. Every call on a farm's data starts by getting one. */
@@ -16,37 +18,58 @@ export type FarmOwnedTable = {
 
 const NOUNS: Partial<Record<FarmOwnedTable, string>> = { batches: 'batch' };
 
-async function accessWhere(
-  db: Db,
-  user: User,
-  farmId: string | Expression<{ farm_id: string }>,
-  ability: Ability,
-  noun: string,
-): Promise<Access> {
-  const found = await db
+type Standing = Omit<Access, 'user'>;
+
+const standingIn = (db: Db, userId: string, farmId: string | Expression<{ farm_id: string }>) =>
+  db
     .selectFrom('memberships')
     .innerJoin('farms', 'farms.id', 'memberships.farm_id')
     .select(['farms.id as farmId', 'farms.tz', 'profile'])
-    .where('user_id', '=', user.id)
+    .where('user_id', '=', userId)
     .where('memberships.farm_id', '=', farmId as string)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+    .where('active', '=', 1);
+
+const standingInFarm = compiledOnce(standingIn);
+const standingByRow = new Map<FarmOwnedTable, (db: Db, userId: string, id: string) => Promise<Standing[]>>();
+
+function grant(user: User, [found]: Standing[], ability: Ability, noun: string): Access {
   if (!found) throw notFound(noun);
   requireAbility(found.profile, ability);
   return { user, ...found };
 }
 
+export function nounOf(table: FarmOwnedTable): string {
+  return NOUNS[table] ?? table.slice(0, -1).replace('_', ' ');
+}
+
 /** 404 unless the user is an active member, then 403 unless their profile has the ability. */
-export function accessToFarm(db: Db, user: User, farmId: string, ability: Ability): Promise<Access> {
-  return accessWhere(db, user, farmId, ability, 'farm');
+export async function accessToFarm(db: Db, user: User, farmId: string, ability: Ability): Promise<Access> {
+  return grant(user, await standingInFarm(db, user.id, farmId), ability, 'farm');
 }
 
 /** The same for the farm that owns a row, so that another farm's row looks like none. */
-export function accessToRow(db: Db, user: User, table: FarmOwnedTable, id: string, ability: Ability): Promise<Access> {
-  const owner = db.selectFrom(table).select('farm_id').where('id', '=', id);
-  return accessWhere(db, user, owner, ability, NOUNS[table] ?? table.slice(0, -1).replace('_', ' '));
+export async function accessToRow(
+  db: Db,
+  user: User,
+  table: FarmOwnedTable,
+  id: string,
+  ability: Ability,
+): Promise<Access> {
+  const standing =
+    standingByRow.get(table) ??
+    compiledOnce((engine, userId: string, rowId: string) =>
+      standingIn(engine, userId, engine.selectFrom(table).select('farm_id').where('id', '=', rowId)),
+    );
+  standingByRow.set(table, standing);
+  return grant(user, await standing(db, user.id, id), ability, nounOf(table));
 }
 
-export async function ownerOf(db: Db, table: FarmOwnedTable, id: string): Promise<string | undefined> {
-  return (await db.selectFrom(table).select('farm_id').where('id', '=', id).executeTakeFirst())?.farm_id;
+/** The farm of each of these rows that exists. */
+export async function ownersOf(db: Db, table: FarmOwnedTable, ids: string[]): Promise<Map<string, string>> {
+  const owners = new Map<string, string>();
+  for (const chunk of inChunks([...new Set(ids)])) {
+    const rows = await db.selectFrom(table).select(['id', 'farm_id']).where('id', 'in', chunk).execute();
+    for (const { id, farm_id } of rows) owners.set(id, farm_id);
+  }
+  return owners;
 }

@@ -1,5 +1,6 @@
-import type { Instant } from '@aquafarm/domain';
+import { notFound, type Instant } from '@aquafarm/domain';
 import type { Context } from '../context';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/schema';
 
 /** Something that gathers writes in memory, so that a thousand records cost a few statements. */
@@ -44,6 +45,14 @@ function inTurn<Result>(db: Db, farmId: string, write: () => Promise<Result>): P
   return result;
 }
 
+const raiseRevision = compiledOnce((db, farmId: string, by: number) =>
+  db
+    .updateTable('farms')
+    .set((row) => ({ rev: row('rev', '+', by) }))
+    .where('id', '=', farmId)
+    .returning(['rev', 'tz']),
+);
+
 /**
  * Runs `work` in a transaction that first raises the farm's revision. That update is the lock: a farm's writes commit
  * in the order of their revisions, so a pull "behind revision N" misses nothing, and farms never wait for each other.
@@ -56,13 +65,9 @@ export function lockFarm<Result>(
   revisions: number = 1,
 ): Promise<Result> {
   const locked = async (transaction: Db): Promise<Result> => {
-    const { rev, tz } = await transaction
-      .updateTable('farms')
-      .set((row) => ({ rev: row('rev', '+', revisions) }))
-      .where('id', '=', farmId)
-      .returning(['rev', 'tz'])
-      .executeTakeFirstOrThrow();
-    const write = new FarmWrite(transaction, farmId, tz, now(), rev - revisions + 1);
+    const [farm] = await raiseRevision(transaction, farmId, revisions);
+    if (!farm) throw notFound('farm');
+    const write = new FarmWrite(transaction, farmId, farm.tz, now(), farm.rev - revisions + 1);
     const result = await work(write);
     await write.flush();
     return result;

@@ -1,6 +1,7 @@
-import { Refusal, requireAbility, type Ability, type User } from '@aquafarm/domain';
+import { Refusal, notFound, requireAbility, type Ability, type User } from '@aquafarm/domain';
 import type { Context } from '../context';
-import { accessToRow, ownerOf, type Access, type FarmOwnedTable } from '../farms/access';
+import type { Db } from '../db/schema';
+import { accessToRow, nounOf, ownersOf, type Access, type FarmOwnedTable } from '../farms/access';
 import { lockFarm, type FarmWrite } from '../farms/farmWrite';
 
 export interface Stored {
@@ -57,8 +58,33 @@ export async function submitOne<Input>(
   return result;
 }
 
+/** Which farm each record is for, by the row that it names. */
+class Owners {
+  private readonly byTable = new Map<FarmOwnedTable, Map<string, string>>();
+
+  async learn(db: Db, submissions: Submission[]): Promise<void> {
+    const anchors = submissions.map(({ kind, input }) => kind.anchor(input));
+    for (const table of new Set(anchors.map(([name]) => name))) {
+      const ids = anchors.filter(([name]) => name === table).map(([, id]) => id);
+      const known = this.byTable.get(table) ?? new Map<string, string>();
+      for (const [id, farmId] of await ownersOf(db, table, ids)) known.set(id, farmId);
+      this.byTable.set(table, known);
+    }
+  }
+
+  of({ kind, input }: Submission): string | undefined {
+    const [table, id] = kind.anchor(input);
+    return this.byTable.get(table)?.get(id);
+  }
+}
+
 /** Stores records from the head of the queue in one transaction, for as long as they are of the same farm. */
-async function submitRun(write: FarmWrite, access: Access, queue: Submission[]): Promise<(Stored | Refusal)[]> {
+async function submitRun(
+  write: FarmWrite,
+  access: Access,
+  queue: Submission[],
+  owners: Owners,
+): Promise<(Stored | Refusal)[]> {
   for (const kind of new Set(queue.map((submission) => submission.kind))) {
     await kind.prepare?.(
       write,
@@ -66,17 +92,18 @@ async function submitRun(write: FarmWrite, access: Access, queue: Submission[]):
     );
   }
   const results: (Stored | Refusal)[] = [];
-  const ownRows = new Set<string>();
-  for (const { kind, input } of queue) {
-    const [table, id] = kind.anchor(input);
-    if (!ownRows.has(table + id)) {
-      const isOwn = async (): Promise<boolean> => (await ownerOf(write.db, table, id)) === write.farmId;
-      // The row may be one that an earlier record of this run made.
-      if (!(await isOwn()) && !(await write.flush().then(isOwn))) break;
-      ownRows.add(table + id);
+  for (const submission of queue) {
+    const { kind, input } = submission;
+    if (!owners.of(submission)) {
+      // The row may be one that an earlier record made.
+      await write.flush();
+      await owners.learn(write.db, [submission]);
     }
+    const owner = owners.of(submission);
+    if (owner && owner !== write.farmId) break;
     results.push(
       await orRefusal(() => {
+        if (!owner) throw notFound(nounOf(kind.anchor(input)[0]));
         requireAbility(access.profile, kind.ability);
         return kind.apply(write, access, input);
       }),
@@ -92,16 +119,21 @@ export async function submitAll(
   user: User,
   submissions: Submission[],
 ): Promise<(Stored | Refusal)[]> {
+  const owners = new Owners();
+  await owners.learn(context.db, submissions);
   const results: (Stored | Refusal)[] = [];
   for (let head = submissions[0]; head; head = submissions[results.length]) {
     const { kind, input } = head;
     const access = await orRefusal(() => accessToRow(context.db, user, ...kind.anchor(input), kind.ability));
-    const queue = submissions.slice(results.length);
-    if (access instanceof Refusal) results.push(access);
-    else
-      results.push(
-        ...(await lockFarm(context, access.farmId, (write) => submitRun(write, access, queue), queue.length)),
-      );
+    if (access instanceof Refusal) {
+      results.push(access);
+      continue;
+    }
+    const rest = submissions.slice(results.length);
+    const end = rest.findIndex((next) => (owners.of(next) ?? access.farmId) !== access.farmId);
+    const queue = end < 0 ? rest : rest.slice(0, end);
+    const run = (write: FarmWrite): Promise<(Stored | Refusal)[]> => submitRun(write, access, queue, owners);
+    results.push(...(await lockFarm(context, access.farmId, run, queue.length)));
   }
   return results;
 }

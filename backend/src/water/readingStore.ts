@@ -1,5 +1,5 @@
 import { byParam, notFound, type Unit, type WaterReading, type WaterValues } from '@aquafarm/domain';
-import { inChunks } from '../db/helpers';
+import { insertRows } from '../db/compiled';
 import type { FarmWrite, WriteBuffer } from '../farms/farmWrite';
 import { UnitLookup } from '../farms/units';
 import { EpisodeWatch } from './episodeWatch';
@@ -31,9 +31,8 @@ export class ReadingStore implements WriteBuffer {
 
   async flush(): Promise<void> {
     for (const [unitId, readings] of this.unwritten) {
-      for (const rows of inChunks(readings.map((reading) => ({ ...reading, farm_id: this.write.farmId })))) {
-        await this.write.db.insertInto('readings').values(rows).execute();
-      }
+      const rows = readings.map((reading) => ({ farm_id: this.write.farmId, ...reading }));
+      await insertRows(this.write.db, 'readings', rows);
       await rollUp(this.write, unitId, readings);
     }
     this.unwritten.clear();

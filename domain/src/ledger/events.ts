@@ -56,9 +56,12 @@ export interface Entering {
 }
 
 export function toLedgerEvent(input: EventInput, entering: Entering, replaced?: LedgerEvent): LedgerEvent {
-  const { client_id, confirm: _confirm, ...rest } = input;
-  const { user_id, now, seq } = entering;
-  return { ...rest, id: client_id, seq: replaced?.seq ?? seq, user_id, entered_at: now };
+  const { client_id: id, batch_id, type, at, payload, replaces, reason } = input;
+  const { user_id, now: entered_at, seq } = entering;
+  const event = { id, batch_id, type, at, seq: replaced?.seq ?? seq, user_id, entered_at, payload } as LedgerEvent;
+  if (replaces) event.replaces = replaces;
+  if (reason) event.reason = reason;
+  return event;
 }
 
 /** The batch that a split or merge sends fish to. */

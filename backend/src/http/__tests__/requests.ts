@@ -11,7 +11,7 @@ export function slotsOf(value: unknown, at: Slot = []): Slot[] {
   return Object.entries(value).flatMap(([key, item]) => [[...at, key], ...slotsOf(item, [...at, key])]);
 }
 
-export const valueAt = (request: Request, slot: Slot): any => slot.reduce((value, key) => value[key], request);
+export const valueAt = (request: Request, slot: Slot): any => slot.reduce<any>((value, key) => value[key], request);
 
 export function withValue(request: Request, slot: Slot, value: unknown): Request {
   const copy = structuredClone(request);
@@ -50,7 +50,7 @@ export interface Reply extends Answer {
 }
 
 export async function send(caller: Caller, route: string, { id, query, body, headers }: Request): Promise<Reply> {
-  const [method, pattern] = route.split(' ');
+  const [method = '', pattern = ''] = route.split(' ');
   const pairs = Object.entries(query ?? {}).flatMap(([key, value]) =>
     [value].flat().map((item) => [key, asText(item)]),
   );

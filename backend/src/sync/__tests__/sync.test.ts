@@ -63,6 +63,17 @@ test('a malformed record, or one of a stranger’s farm, gets its own refusal an
   assert.equal(assertRefused(await farm.call('POST', '/sync', {}), 400, 'invalid').field, 'records');
 });
 
+test('a queue may go back and forth between two farms, and name batches that it made or that nobody has', async () => {
+  const [one, two] = [await newFarm(), await newFarm()];
+  const [old, made] = [await one.stock(ago(9), 1000, 5), randomUUID()];
+  const fish = { unit_id: await two.addUnit(), species: 'Tilapia', hatchery: 'Sanaga', count: 50, avg_weight_g: 5 };
+  const stocking = { path: '/events', body: eventInput(made, 'stocking', ago(9), fish) };
+  const records = [deaths(old, 1), deaths(made, 1), stocking, deaths(old, 2), deaths(made, 4), deaths(randomUUID(), 1)];
+  const expected = [201, 'not_found', 201, 201, 201, 'not_found', 201];
+  assert.deepEqual(await verdicts(one, [...records, deaths(old, 8)]), expected);
+  assert.deepEqual([(await one.batch(old)).count_current, (await two.batch(made)).count_current], [989, 46]);
+});
+
 test('a stored record’s revision is the first at which the changes include it', async () => {
   const farm = await newFarm();
   const batch = await farm.stock(ago(9), 1000, 5);
