@@ -1,4 +1,5 @@
 // npm test [-- suite [filter…]] runs every suite, or one suite's files whose path has a filter in it.
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ensureChromium, findChromium } from './lib/chromium.mjs';
 import { findPostgres, startPostgres } from './lib/postgres.mjs';
@@ -13,7 +14,9 @@ function nodeTests(folder, env) {
   const files = filesIn(join(ROOT, folder), new Set(['node_modules'])).filter(
     (file) => file.endsWith('.test.ts') && (!filters.length || filters.some((part) => file.includes(part))),
   );
-  run(process.execPath, ['--import', 'tsx', '--test', '--test-reporter=spec', ...files], { env });
+  // By default Node leaves a core idle, and these tests also wait on servers and disks.
+  const options = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism() + 1}`];
+  run(process.execPath, ['--import', 'tsx', ...options, ...files], { env });
 }
 
 const SUITES = {

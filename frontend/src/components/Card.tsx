@@ -48,9 +48,9 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className="grow basis-2/5 rounded-lg bg-page p-3"
+          className="grow basis-2/5 rounded-lg bg-page p-3 web:min-w-min"
         >
-          <Text variant="heading" tone="green">
+          <Text variant="heading" tone="green" adjustsFontSizeToFit numberOfLines={1}>
             {value}
           </Text>
           <Text variant="small" tone="muted">
@@ -79,7 +79,7 @@ export function Fact({ label, value, strong }: { label: string; value: string; s
       <Text variant={strong ? 'strong' : 'small'} tone={strong ? 'ink' : 'muted'} className="max-w-[60%]">
         {label}
       </Text>
-      <Text variant={strong ? 'strong' : 'label'} className="flex-1 text-right">
+      <Text variant={strong ? 'strong' : 'label'} className="min-w-0 flex-1 text-right">
         {value}
       </Text>
     </View>

@@ -30,7 +30,7 @@ export function Input({ label, error, icon, unit, accessory, onBlur, ...rest }: 
           setFocused(false);
           onBlur?.(event);
         }}
-        className="min-h-12 w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none"
+        className="min-h-12 w-0 flex-1 py-3 font-regular text-[1rem] text-ink web:outline-none"
         {...rest}
       />
       {unit ? (
