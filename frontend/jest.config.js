@@ -25,4 +25,4 @@ const project = (platform) => ({
   moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000, maxWorkers: 2 };

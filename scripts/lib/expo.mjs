@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ROOT, run, succeeds } from './run.mjs';
 
@@ -14,6 +15,8 @@ export function expoExport(args) {
   const [command, ...rest] = [
     ...(isolation ? ['unshare', ...isolation, ...LOOPBACK_ONLY] : []),
     ...[process.execPath, join(ROOT, 'node_modules/expo/bin/cli'), 'export', ...args],
+    // By default Metro uses one core of two.
+    ...['--max-workers', String(availableParallelism())],
   ];
   run(command, rest, { cwd: join(ROOT, 'frontend'), env: QUIET });
 }

@@ -25,7 +25,7 @@ export function HomeHeader({ name }: { name: TabName }): ReactElement {
   return (
     <Band className="p-4">
       <View className="flex-1">
-        <Text variant="title" tone="white" role="heading" numberOfLines={1}>
+        <Text variant="title" tone="white" role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {t(`screens.${name}`)}
         </Text>
         <Text variant="small" tone="white" numberOfLines={1}>

@@ -1,5 +1,6 @@
 import { farmDay, shiftDay, type Day } from '@aquafarm/domain';
-import { format as formatDate, parseISO } from 'date-fns';
+import { formatDate } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

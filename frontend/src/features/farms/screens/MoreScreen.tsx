@@ -6,6 +6,7 @@ import { LanguagePills } from '@/features/accounts/components/LanguagePills';
 import { OtherFarms } from '@/features/accounts/components/OtherFarms';
 import { useSignOut } from '@/features/sync/hooks/useSignOut';
 import { ABILITY_FOR, type ScreenName, type ScreenProps } from '@/navigation/routes';
+import { TABS } from '@/navigation/tabs';
 import { useAppSelector, useProfile } from '@/store/hooks';
 
 const MENU = {
@@ -30,12 +31,17 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const profile = useProfile();
   const email = useAppSelector((state) => state.session.account?.user.email ?? '');
   const signOut = useSignOut();
+  const hasQueue = useAppSelector((state) => state.device.records.length > 0);
+  const isUseful = (name: ScreenName): boolean => {
+    if (name === 'HarvestList') return !TABS.Harvests.isFor(profile);
+    return name !== 'Outbox' || hasQueue || can(profile, 'daily_work');
+  };
   return (
     <Screen>
       <ListCard title={t(`common.profile.${profile}`)} subtitle={email} icon="person-outline" />
       {Object.entries(MENU).map(([group, icons]) => {
         const actions = (Object.entries(icons) as [ScreenName, IconName][])
-          .filter(([name]) => can(profile, ABILITY_FOR[name]))
+          .filter(([name]) => can(profile, ABILITY_FOR[name]) && isUseful(name))
           .map(([name, icon]) => ({
             icon,
             label: t(`screens.${name}`),
