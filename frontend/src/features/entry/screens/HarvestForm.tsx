@@ -23,13 +23,22 @@ const schema = harvestSchema.omit(['count', 'count_estimated']).shape({
   sample_g: onlyIf('method', 'weighed', fieldOf(stockingSchema, 'avg_weight_g')),
 });
 
+const fishIn = (kg: number, sample_g: number): number => Math.max(1, Math.round((kg * 1000) / sample_g));
+
 function payloadOf({ count, total_kg, sample_g, final, buyer, note }: InferType<typeof schema>): Payloads['harvest'] {
   const rest = { total_kg, final: final || undefined, buyer, note };
   if (!sample_g) return { ...rest, count: count as number };
-  return { ...rest, count: Math.max(1, Math.round((total_kg * 1000) / sample_g)), count_estimated: true };
+  return { ...rest, count: fishIn(total_kg, sample_g), count_estimated: true };
 }
 
 const gramsEach = ({ total_kg, count }: Payloads['harvest']): number => (total_kg * 1000) / count;
+
+/** The sample weight is not stored. This is the shortest one that gives the same count again. */
+function sampleBehind(harvest: Payloads['harvest']): number {
+  const exact = gramsEach(harvest);
+  const rounded = [0, 1, 2, 3, 4].map((decimals) => Number(exact.toFixed(decimals)));
+  return rounded.find((grams) => fishIn(harvest.total_kg, grams) === harvest.count) ?? exact;
+}
 
 /** A colleague may have entered a treatment that this device has not heard of. */
 function OfflineNote(): ReactNode {
@@ -48,7 +57,7 @@ export function HarvestForm(): ReactElement {
     method: estimated ? 'weighed' : 'counted',
     count: null,
     total_kg: null,
-    sample_g: estimated ? gramsEach(estimated) : null,
+    sample_g: estimated ? sampleBehind(estimated) : null,
     final: false,
     buyer: '',
   });
