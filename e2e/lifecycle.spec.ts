@@ -87,7 +87,7 @@ test('a batch goes from stocking to harvest by tapping, and is all there after a
   await other.seesFigure('Harvested weight', '289.5 kg');
   await other.seesFigure('Survival', '97.9 %');
   await other.tab('Timeline');
-  await other.sees('fish split to North pond as B001-1');
+  await other.sees('4,000 fish split to North pond as B001-1');
   await other.sees('All fish moved to South pond');
   await other.sees('200 fish died');
   await other.page.close();
