@@ -11,8 +11,8 @@ export const DAY_MS = 86_400_000;
 const dayOfUtc = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
 
 export function isDay(text: string): boolean {
-  const ms = Date.parse(text);
-  return /^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(text) && !Number.isNaN(ms) && dayOfUtc(ms) === text;
+  // 30 February is read as a day in March.
+  return /^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function isTimeZone(name: string): boolean {

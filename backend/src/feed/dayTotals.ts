@@ -1,5 +1,6 @@
 import { endOfFarmDay, farmDay, startOfFarmDay, type Day, type Instant } from '@aquafarm/domain';
 import { feedingsOf } from '../batches/queries';
+import { compiledOnce } from '../db/compiled';
 import type { FarmWrite } from '../farms/farmWrite';
 
 interface Span {
@@ -11,6 +12,10 @@ const spanning = (day: Day, { from, to }: Span = { from: day, to: day }): Span =
   from: day < from ? day : from,
   to: day > to ? day : to,
 });
+
+const feedingsBetween = compiledOnce((db, batchId: string, from: Instant, until: Instant) =>
+  feedingsOf(db, batchId).clearSelect().select(['id', 'at', 'feed_g']).where('at', '>=', from).where('at', '<=', until),
+);
 
 /**
  * The grams fed per batch and farm day, inside a transaction. They are kept by feeding, so that a sum is right whether
@@ -51,12 +56,7 @@ export class DayTotals {
 
   private async load(batchId: string, span: Span): Promise<void> {
     const { db, tz } = this.write;
-    const rows = await feedingsOf(db, batchId)
-      .clearSelect()
-      .select(['id', 'at', 'feed_g'])
-      .where('at', '>=', startOfFarmDay(span.from, tz))
-      .where('at', '<=', endOfFarmDay(span.to, tz))
-      .execute();
+    const rows = await feedingsBetween(db, batchId, startOfFarmDay(span.from, tz), endOfFarmDay(span.to, tz));
     for (const { id, at, feed_g } of rows) {
       const known = this.on(batchId, farmDay(at, tz));
       if (!known.has(id)) known.set(id, feed_g ?? 0);

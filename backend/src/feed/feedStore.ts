@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   asFeeding,
   costOf,
@@ -12,7 +11,9 @@ import {
   type FeedTable,
 } from '@aquafarm/domain';
 import { LedgerStore } from '../batches/ledgerStore';
+import { compiledOnce, insertRows } from '../db/compiled';
 import { inChunks } from '../db/helpers';
+import { timeOrderedId } from '../db/ids';
 import type { FarmWrite, WriteBuffer } from '../farms/farmWrite';
 import { DayTotals } from './dayTotals';
 import { feedTablesOf } from './queries';
@@ -21,6 +22,11 @@ import type { StockMoveRow } from './tables';
 
 type MoveFacts = Pick<StockMoveRow, 'id' | 'kind' | 'user_id'> &
   Partial<Pick<StockMoveRow, 'reason' | 'event_id' | 'batch_id'>>;
+
+const lotsById = compiledOnce((db, id: string) => db.selectFrom('feed_lots').selectAll().where('id', '=', id));
+const setOnHand = compiledOnce((db, id: string, on_hand_g: number, rev: number) =>
+  db.updateTable('feed_lots').set({ on_hand_g, rev }).where('id', '=', id),
+);
 
 /** One farm's feed inside a transaction. Each lot is read once and written once, however many records draw on it. */
 export class FeedStore implements FeedSource, WriteBuffer {
@@ -36,8 +42,7 @@ export class FeedStore implements FeedSource, WriteBuffer {
 
   async lot(id: string): Promise<FeedLot> {
     if (!this.lots.has(id)) {
-      const query = this.write.db.selectFrom('feed_lots').selectAll().where('id', '=', id);
-      const row = await query.executeTakeFirst();
+      const [row] = await lotsById(this.write.db, id);
       if (row?.farm_id !== this.write.farmId) throw notFound('feed lot');
       this.lots.set(id, lotOfRow(row));
     }
@@ -81,8 +86,21 @@ export class FeedStore implements FeedSource, WriteBuffer {
     const { farmId: farm_id, now: at, rev } = this.write;
     const after_g = toGrams(after.kg_on_hand);
     const grams = after_g - toGrams((this.lots.get(after.id) as FeedLot).kg_on_hand);
-    const blank = { reason: null, event_id: null, batch_id: null };
-    const row = { ...blank, ...facts, farm_id, feed_lot_id: after.id, grams, after_g, at, rev };
+    const { id, kind, user_id, reason = null, event_id = null, batch_id = null } = facts;
+    const row = {
+      id,
+      farm_id,
+      feed_lot_id: after.id,
+      kind,
+      grams,
+      after_g,
+      reason,
+      event_id,
+      batch_id,
+      user_id,
+      at,
+      rev,
+    };
     this.lots.set(after.id, after);
     this.unwritten.set(row.id, row);
     this.unusedIds.delete(row.id);
@@ -92,7 +110,7 @@ export class FeedStore implements FeedSource, WriteBuffer {
   keepDraws(draws: Draw[], user_id: string): void {
     for (const { feeding, sign, lot } of draws) {
       const { id: event_id, batch_id, payload } = feeding;
-      this.keepMove(lot, { id: randomUUID(), kind: 'feeding', event_id, batch_id, user_id });
+      this.keepMove(lot, { id: timeOrderedId(this.write.now), kind: 'feeding', event_id, batch_id, user_id });
       this.write.part(DayTotals).set(feeding, sign < 0 ? toGrams(payload.kg) : 0);
     }
   }
@@ -101,10 +119,8 @@ export class FeedStore implements FeedSource, WriteBuffer {
     const { db } = this.write;
     const moves = [...this.unwritten.values()];
     const lastOfEachLot = new Map(moves.map((move) => [move.feed_lot_id, move]));
-    for (const [id, { after_g, rev }] of lastOfEachLot) {
-      await db.updateTable('feed_lots').set({ on_hand_g: after_g, rev }).where('id', '=', id).execute();
-    }
-    for (const rows of inChunks(moves)) await db.insertInto('stock_moves').values(rows).execute();
+    for (const [id, { after_g, rev }] of lastOfEachLot) await setOnHand(db, id, after_g, rev);
+    await insertRows(db, 'stock_moves', moves);
     this.unwritten.clear();
   }
 }

@@ -1,12 +1,16 @@
 import { spanOfDay, stockCover, type Batch, type Cover, type Day, type FeedTable } from '@aquafarm/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { batchOfRow } from '../batches/rows';
+import { compiledOnce } from '../db/compiled';
 import type { Db, Tables } from '../db/schema';
 import { lotOfRow, tableOfRow } from './rows';
 
+const liveTables = compiledOnce((db, farmId: string) =>
+  db.selectFrom('feed_tables').selectAll().where('farm_id', '=', farmId).where('species_key', 'is not', null),
+);
+
 export async function feedTablesOf(db: Db, farmId: string): Promise<FeedTable[]> {
-  const query = db.selectFrom('feed_tables').selectAll().where('farm_id', '=', farmId);
-  return (await query.where('species_key', 'is not', null).execute()).map(tableOfRow);
+  return (await liveTables(db, farmId)).map(tableOfRow);
 }
 
 function stockedBatches(db: Db, farmId: string): SelectQueryBuilder<Tables, 'batches', { record: string }> {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   Refusal,
   measuredIn,
@@ -11,6 +10,7 @@ import {
 import { hashSecret } from '../accounts/secrets';
 import type { Context } from '../context';
 import { inChunks } from '../db/helpers';
+import { timeOrderedId } from '../db/ids';
 import type { FarmWrite } from '../farms/farmWrite';
 import { lockFarmQuietly } from '../farms/quietWrite';
 import { ReadingStore } from './readingStore';
@@ -33,12 +33,6 @@ export function sensorOfKey({ db }: Context, key: string): Promise<PostingSensor
     .where('key_hash', '=', hashSecret(key))
     .where('revoked', '=', 0)
     .executeTakeFirstOrThrow(keyRefusal);
-}
-
-/** A version 7 UUID. It starts with the time, so millions of inserts all land at the end of the index. */
-function timeOrderedId(now: Instant): string {
-  const time = Date.parse(now).toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
 async function timesStored({ db }: FarmWrite, sensor: PostingSensor, times: Instant[]): Promise<Set<Instant>> {

@@ -57,7 +57,7 @@ function* judgeFeeding(source: LedgerSource, change: Change, batch: Batch): Read
     requireFish(requireStarted(stateBefore(book, add, source.tz), batch.id), batch.id);
   }
   const rewrite = { before: batch, batch: withTallies(batch, change), from: LAST_PLACE, checkpoints: [] };
-  return { ...change, rewrites: [rewrite], restated: [], breaches: [] };
+  return { add, remove, rewrites: [rewrite], restated: [], breaches: [] };
 }
 
 /** A health record acts from its start day, whenever it was entered. */

@@ -69,11 +69,13 @@ function sample(next: BatchState, { at, payload }: LedgerEvent<'sampling'>, tz: 
   weigh(next, at, weight_g, tz);
 }
 
-function take(next: BatchState, count: number, kg: number, fate: 'dead' | 'harvested' | 'moved_out'): void {
+const KG_OF = { dead: 'dead_kg', harvested: 'harvested_kg', moved_out: 'moved_out_kg' } as const;
+
+function take(next: BatchState, count: number, kg: number, fate: keyof typeof KG_OF): void {
   requireCount(next, count);
   next.count -= count;
   next.totals[fate] += count;
-  next.totals[`${fate}_kg`] += kg;
+  next.totals[KG_OF[fate]] += kg;
 }
 
 function recount(next: BatchState, count: number): void {
@@ -152,7 +154,9 @@ export function step(state: BatchState | null, event: LedgerEvent, batchId: stri
   const before = requireStarted(state, batchId);
   if (event.type === 'feeding') return before;
 
-  const next = { ...before, totals: { ...before.totals }, lines: before.lines + 1 };
+  const next = { ...before };
+  next.totals = { ...before.totals };
+  next.lines += 1;
   if (incoming) receive(next, incoming, batchId);
   else if (event.type === 'sampling') sample(next, event, tz);
   else if (event.type === 'transfer') send(next, event);
