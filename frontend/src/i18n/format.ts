@@ -26,11 +26,13 @@ export interface Format {
   moment(at: Instant): string;
 }
 
+// Making one is slow, and every row of a list asks.
+const formats = new Map<string, Intl.NumberFormat>();
+
 export function createFormat(language: string, tz: string): Format {
-  const formats = new Map<string, Intl.NumberFormat>();
   const digits = (value: Figure, least: number, most: number, unit: string = ''): string => {
     if (value === null || value === undefined) return NONE;
-    const key = `${least} ${most}`;
+    const key = `${language} ${least} ${most}`;
     const format =
       formats.get(key) ??
       new Intl.NumberFormat(language, { minimumFractionDigits: least, maximumFractionDigits: most });

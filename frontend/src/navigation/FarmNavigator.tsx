@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector, useProfile } from '@/store/hooks';
 import { STACK_LOOK } from './headers';
 import { HomeTabs } from './HomeTabs';
 import { FARM_LINKS } from './linking';
+import { RestWhenHidden } from './RestWhenHidden';
 import { ABILITY_FOR, type ScreenName, type StackParams } from './routes';
 import { SCREENS } from './screens';
 
@@ -29,7 +30,10 @@ export function FarmNavigator(): ReactElement {
       initialState={isNewFarm ? START_OF_NEW_FARM : undefined}
       onReady={() => dispatch(farmOpened())}
     >
-      <Stack.Navigator screenOptions={STACK_LOOK}>
+      <Stack.Navigator
+        screenOptions={STACK_LOOK}
+        screenLayout={({ children }) => <RestWhenHidden>{children}</RestWhenHidden>}
+      >
         <Stack.Screen name="Tabs" component={HomeTabs} options={{ headerShown: false }} />
         {names.map((name) => (
           <Stack.Screen key={name} name={name} component={SCREENS[name]} options={{ title: t(`screens.${name}`) }} />

@@ -8,6 +8,7 @@ import { Icon } from '@/components';
 import { colors, fonts } from '@/constants/theme';
 import { useProfile } from '@/store/hooks';
 import { HomeHeader } from './headers';
+import { RestWhenHidden } from './RestWhenHidden';
 import type { TabName, TabParams } from './routes';
 import { SCREENS } from './screens';
 import { TABS } from './tabs';
@@ -20,8 +21,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 function Scene({ name, children }: { name: TabName; children: ReactNode }): ReactElement {
   return (
     <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
-      <HomeHeader name={name} />
-      {children}
+      <RestWhenHidden>
+        <HomeHeader name={name} />
+        {children}
+      </RestWhenHidden>
     </View>
   );
 }
