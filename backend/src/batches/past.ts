@@ -10,6 +10,6 @@ export async function pastBatchAt(db: Db, batch: Batch, at: Instant, tz: string)
   const own = liveEvents(db).where('batch_id', '=', batch.id).where('is_feeding', '=', 0);
   const laterDeaths = await eventsFrom(own.where('at', '>', at).where('type', '=', 'mortality'));
   const { deaths } = laterDeaths.reduce((tallies, event) => tally(tallies, event, -1), batch.tallies);
-  const { feed_kg, feed_cost } = await feedBetween(db, batch.id, batch.state.start.at, at);
+  const { feed_kg, feed_cost } = await feedBetween(db, batch, batch.state.start.at, at);
   return { state, tallies: { feed_g: toGrams(feed_kg), feed_cost, deaths } };
 }

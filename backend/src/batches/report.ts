@@ -13,17 +13,27 @@ import {
   type Instant,
   type Period,
 } from '@aquafarm/domain';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/schema';
 import { feedingsOf, stateAt } from './queries';
 
-export async function feedBetween(db: Db, batchId: string, from: Instant, until: Instant): Promise<Feed> {
-  const { grams, cost } = await feedingsOf(db, batchId)
+const feedSums = compiledOnce((db, batchId: string, from: Instant, until: Instant) =>
+  feedingsOf(db, batchId)
     .clearSelect()
     .select(({ fn }) => [fn.sum<number | null>('feed_g').as('grams'), fn.sum<number | null>('cost').as('cost')])
     .where('at', '>=', from)
-    .where('at', '<=', until)
-    .executeTakeFirstOrThrow();
-  return { feed_kg: (grams ?? 0) / 1000, feed_cost: cost ?? 0 };
+    .where('at', '<=', until),
+);
+const feedingsAfter = compiledOnce((db, batchId: string, at: Instant) =>
+  feedingsOf(db, batchId).clearSelect().select('id').where('at', '>', at).limit(1),
+);
+
+export async function feedBetween(db: Db, batch: Batch, from: Instant, until: Instant): Promise<Feed> {
+  const { id, state, tallies } = batch;
+  // Most batches of a long period lie wholly inside it.
+  const isAllFeed = from <= state.start.at && !(await feedingsAfter(db, id, until)).length;
+  const [sums] = isAllFeed ? [{ grams: tallies.feed_g, cost: tallies.feed_cost }] : await feedSums(db, id, from, until);
+  return { feed_kg: (sums?.grams ?? 0) / 1000, feed_cost: sums?.cost ?? 0 };
 }
 
 export function periodEnd({ to }: Period, tz: string): Instant {
@@ -39,7 +49,7 @@ export async function batchPeriod(db: Db, batch: Batch, period: Period, tz: stri
   if (!afterLastDay) return null;
   const beforeFirstDay = await stateAt(db, batch, shiftInstant(since, -1), tz);
   const afterFirstDay = await stateAt(db, batch, endOfFarmDay(from, tz), tz);
-  const feed = await feedBetween(db, batch.id, since, until);
+  const feed = await feedBetween(db, batch, since, until);
   return { indices: periodIndices({ beforeFirstDay, afterFirstDay, afterLastDay }, feed, tz), end: afterLastDay };
 }
 
