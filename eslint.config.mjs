@@ -65,6 +65,6 @@ export default defineConfig([
   },
   { files: ['frontend/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   { files: ['frontend/public/*.js'], languageOptions: { globals: { self: 'readonly', caches: 'readonly' } } },
-  // Playwright's fixtures call a function named `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures call a function named `use`, and must destructure their first argument.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);
