@@ -94,7 +94,7 @@ export const en = {
     species: 'Species',
     weight: 'Fish weight',
     rate: 'Rate',
-    rateUnit: '% of biomass a day',
+    rateHint: 'Share of the biomass to feed each day.',
     from: 'From',
     to: 'Up to',
     bounds:
@@ -220,7 +220,7 @@ export const fr: typeof en = {
     species: 'Espèce',
     weight: 'Poids',
     rate: 'Taux',
-    rateUnit: '% de la biomasse par jour',
+    rateHint: 'Part de la biomasse à donner chaque jour.',
     from: 'De',
     to: 'Jusqu’à',
     bounds:

@@ -29,6 +29,7 @@ export const en = {
   sendIt: 'Send it now: AquaFarm sends no mail itself, and shows this code only once.',
   share: 'Share invite',
   mail: 'Send by e-mail',
+  copyByHand: 'This browser cannot share or copy here. Select the text and copy it.',
   copied: 'The invite is copied. Paste it into a message.',
   subject: 'Join {{farm}} on AquaFarm',
   message:
@@ -73,6 +74,7 @@ export const fr: typeof en = {
   sendIt: 'Envoyez-le maintenant : AquaFarm n’envoie aucun e-mail et n’affiche ce code qu’une fois.',
   share: 'Partager l’invitation',
   mail: 'Envoyer par e-mail',
+  copyByHand: 'Ce navigateur ne peut ni partager ni copier ici. Sélectionnez le texte et copiez-le.',
   copied: 'L’invitation est copiée. Collez-la dans un message.',
   subject: 'Rejoignez {{farm}} sur AquaFarm',
   message:

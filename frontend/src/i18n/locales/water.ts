@@ -50,10 +50,7 @@ export const en = {
   key: 'Key',
   example: 'Try it',
   shareKey: 'Share the key',
-  copyKey: 'Copy the key',
-  copied: 'Copied',
-  copyByHand: 'Select the key to copy it.',
-  done: 'Done',
+  copied: 'The key is copied',
 
   addRule: 'Add a rule',
   noRules: 'No alert rules yet',
@@ -126,10 +123,7 @@ export const fr: typeof en = {
   key: 'Clé',
   example: 'Pour l’essayer',
   shareKey: 'Partager la clé',
-  copyKey: 'Copier la clé',
   copied: 'Clé copiée',
-  copyByHand: 'Sélectionnez la clé pour la copier.',
-  done: 'Terminé',
 
   addRule: 'Ajouter une règle',
   noRules: 'Aucune règle d’alerte',

@@ -32,7 +32,7 @@ export const outlet: Outlet = {
   print,
 
   async shareText(text) {
-    if (!navigator.share) return navigator.clipboard.writeText(text).then(() => 'copied');
+    if (!navigator.share) return navigator.clipboard?.writeText(text).then(() => 'copied' as const) ?? 'unavailable';
     await navigator.share({ text }).catch((error: Error) => {
       if (error.name !== 'AbortError') throw error;
     });

@@ -8,6 +8,6 @@ export interface Outlet {
   shareFile(name: string, kind: keyof typeof FILE_KINDS, content: string): Promise<void>;
   sharePdf(name: string, page: string): Promise<void>;
   print(page: string): Promise<void>;
-  /** Where there is no share sheet, the text goes to the clipboard. */
-  shareText(message: string): Promise<'shared' | 'copied'>;
+  /** Where there is no share sheet, the text goes to the clipboard. A page served over plain HTTP has neither. */
+  shareText(message: string): Promise<'shared' | 'copied' | 'unavailable'>;
 }

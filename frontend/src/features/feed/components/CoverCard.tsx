@@ -16,24 +16,26 @@ export function CoverCard({ covers }: { covers: Cover[] }): ReactElement {
   return (
     <Card title={t('feed.cover.title')}>
       {covers.map(({ product, kg_on_hand, daily_kg, cover_days, low }) => (
-        <View key={product} accessible className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <Text variant="strong">{product}</Text>
-            <Text variant="small" tone="muted">
+        <View key={product} accessible>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="strong" className="shrink">
+              {product}
+            </Text>
+            {cover_days !== null && (
+              <Text variant="heading" tone={low ? 'error' : 'green'}>
+                {t('common.days', { count: Math.floor(cover_days) })}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Text variant="small" tone="muted" className="shrink">
               {t(cover_days === null ? 'feed.cover.unused' : 'feed.cover.use', {
                 stock: format.kg(kg_on_hand),
                 daily: format.kg(daily_kg),
               })}
             </Text>
+            {low && <LowStockBadge />}
           </View>
-          {cover_days !== null && (
-            <View className="items-end">
-              <Text variant="heading" tone={low ? 'error' : 'green'}>
-                {t('common.days', { count: Math.floor(cover_days) })}
-              </Text>
-              <View>{low && <LowStockBadge />}</View>
-            </View>
-          )}
         </View>
       ))}
     </Card>

@@ -39,7 +39,11 @@ export function DietsScreen({ navigation }: ScreenProps<'Diets'>): ReactElement 
 
   if (!tables.length) {
     const hint = t(canEdit ? 'feed.tables.noneHint' : 'feed.tables.noneAsk');
-    return <Empty icon="restaurant-outline" title={t('feed.tables.none')} hint={hint} action={add} />;
+    return (
+      <Screen>
+        <Empty icon="restaurant-outline" title={t('feed.tables.none')} hint={hint} action={add} />
+      </Screen>
+    );
   }
   return (
     <Screen add={add}>

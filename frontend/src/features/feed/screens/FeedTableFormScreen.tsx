@@ -45,7 +45,8 @@ function BandFields({ n, onRemove }: { n: number; onRemove?(): void }): ReactEle
       <NumberField
         name={`rows.${n}.rate_pct`}
         label={t('feed.tables.rate')}
-        unit={t('feed.tables.rateUnit')}
+        unit="%"
+        hint={t('feed.tables.rateHint')}
         meaning="measure"
       />
       <TextField name={`rows.${n}.product`} label={t('feed.product')} autoCapitalize="words" suggestions={products} />

@@ -20,7 +20,12 @@ export function FeedingFormScreen({ route: { params } }: ScreenProps<'FeedingFor
   const [chosenId, choose] = useState(batches.length === 1 ? batches[0]?.id : undefined);
   useTitle(params?.eventId && t('feed.feeding.correct'));
 
-  if (!hasLots) return <NoLots />;
+  if (!hasLots)
+    return (
+      <Screen>
+        <NoLots />
+      </Screen>
+    );
   return (
     <WithEventDraft<'feeding'> params={params}>
       {(draft) => {

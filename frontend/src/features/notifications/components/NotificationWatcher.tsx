@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/toast';
 import { useAppSelector, useAppStore } from '@/store/hooks';
-import { useOpenNotification } from '../hooks/useOpenNotification';
+import { takeCarriedAlert, useOpenNotification } from '../hooks/useOpenNotification';
 import { useWording } from '../hooks/useWording';
 import { createPollingPush } from '../push/pushService';
 import { systemAlerts } from '../push/systemAlerts';
@@ -34,7 +34,7 @@ export function NotificationWatcher(): ReactNode {
     systemAlerts.show(alerts, farmId).catch(console.warn);
   });
 
-  // The tap that started the app comes before the navigator is ready.
+  // The tap that started the app, or that changed the farm, comes before the navigator is ready.
   const follow = useEffectEvent((alert: FarmNotification) => {
     if (alert.user_id === userId) setTimeout(() => open(alert));
   });
@@ -44,6 +44,8 @@ export function NotificationWatcher(): ReactNode {
     const push = createPollingPush(store, userId);
     push.register().catch(console.warn);
     const stops = [push.onReceive((alerts) => announce(alerts)), systemAlerts.onTap((alert) => follow(alert))];
+    const carried = takeCarriedAlert();
+    if (carried) follow(carried);
     return () => stops.forEach((stop) => stop());
   }, [store, userId]);
 

@@ -24,7 +24,16 @@ function openRecord({ navigate }: Navigation, { kind, ref_id, facts }: Subject):
   }
 }
 
-/** Marks a notification as read and opens its record. One of another farm offers to go there, and stays unread. */
+/** The alert that its reader changed farm for. It is kept here because a change of farm mounts every screen anew. */
+let carried: FarmNotification | undefined;
+
+export function takeCarriedAlert(): FarmNotification | undefined {
+  const alert = carried;
+  carried = undefined;
+  return alert;
+}
+
+/** Marks a notification as read and opens its record. For one of another farm it first offers to go there. */
 export function useOpenNotification(): (item: FarmNotification) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
@@ -37,7 +46,9 @@ export function useOpenNotification(): (item: FarmNotification) => Promise<void>
     if (item.farm_id !== farmId) {
       const title = t('notifications.switchTitle', { farm: item.farm_name });
       const question = { title, body: t('notifications.switchBody'), yes: t('notifications.switchFarm') };
-      if (await confirm(question)) dispatch(farmChosen(item.farm_id));
+      if (!(await confirm(question))) return;
+      carried = item;
+      dispatch(farmChosen(item.farm_id));
       return;
     }
     if (!item.read) void markRead(item.id);

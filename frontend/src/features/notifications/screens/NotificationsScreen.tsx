@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty, ListScreen, LoadError, Loading, QueryView } from '@/components';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useCan } from '@/store/hooks';
 import { NotificationCard } from '../components/NotificationCard';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { useMarkAllReadMutation, useNotificationsInfiniteQuery, useUnreadQuery } from '../store/notificationApi';
@@ -9,11 +10,14 @@ import { useMarkAllReadMutation, useNotificationsInfiniteQuery, useUnreadQuery }
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
+  const getsAlerts = useCan('see_records');
   const query = useNotificationsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
   const { data: unread } = useUnreadQuery();
   const [markAllRead, { isLoading: isMarking }] = useMarkAllReadMutation();
-  const items = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-  const [newest] = items;
+  // With no signal, the unread ones that the bell knows of can still be read.
+  const known = query.isError && unread?.count ? unread.items : undefined;
+  const items = query.currentData?.pages.flatMap((page) => page.items) ?? known;
+  const newest = items?.[0];
   const loadMore = (): void => void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
   const more = query.isError ? <LoadError error={query.error} onRetry={loadMore} /> : <Loading />;
 
@@ -34,7 +38,7 @@ export function NotificationsScreen(): ReactElement {
     </>
   );
   return (
-    <QueryView query={query}>
+    <QueryView query={{ ...query, currentData: items }}>
       {() => (
         <ListScreen
           header={header}
@@ -44,7 +48,11 @@ export function NotificationsScreen(): ReactElement {
           onEndReached={loadMore}
           ListFooterComponent={query.hasNextPage ? more : null}
           ListEmptyComponent={
-            <Empty icon="notifications-outline" title={t('notifications.none')} hint={t('notifications.noneHint')} />
+            <Empty
+              icon="notifications-outline"
+              title={t('notifications.none')}
+              hint={getsAlerts ? t('notifications.noneHint') : undefined}
+            />
           }
         />
       )}

@@ -2,7 +2,7 @@ import type { BatchView } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryView } from '@/components';
+import { Empty, QueryView, Screen } from '@/components';
 import { useFarm } from '@/store/hooks';
 import { useBatchesEverQuery } from '../store/reportApi';
 
@@ -22,7 +22,13 @@ export function WithBatches({ least, tooFew, children }: Props): ReactElement {
   return (
     <QueryView query={query}>
       {(batches) =>
-        batches.length < least ? <Empty icon="analytics-outline" {...tooFew} action={stock} /> : children(batches)
+        batches.length < least ? (
+          <Screen>
+            <Empty icon="analytics-outline" {...tooFew} action={stock} />
+          </Screen>
+        ) : (
+          children(batches)
+        )
       }
     </QueryView>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components';
+import { NoUnits } from '@/features/water/components/NoUnits';
 import { useUnits } from '@/hooks/useFarmLists';
 import { useCan } from '@/store/hooks';
 
@@ -9,8 +10,7 @@ import { useCan } from '@/store/hooks';
 export function NothingStocked(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [canAddUnit, canStock] = [useCan('administer'), useCan('manage_batches')];
-  const addUnit = { label: t('farms.addUnit'), onPress: () => navigation.navigate('UnitForm') };
+  const canStock = useCan('manage_batches');
   const stock = { label: t('feed.today.stock'), onPress: () => navigation.navigate('StockingForm') };
   return useUnits().length ? (
     <Empty
@@ -20,11 +20,6 @@ export function NothingStocked(): ReactElement {
       action={canStock ? stock : undefined}
     />
   ) : (
-    <Empty
-      icon="water-outline"
-      title={t('farms.noUnits')}
-      hint={t(canAddUnit ? 'farms.noUnitsHint' : 'farms.noUnitsAskAdmin')}
-      action={canAddUnit ? addUnit : undefined}
-    />
+    <NoUnits />
   );
 }

@@ -37,7 +37,7 @@ export function CodeCard({ batch, code: { url, token, created_at }, onRevoke }: 
     await outlet.print(printedLabel({ ...words, name, url, png: await toPng() }));
   };
 
-  const half = 'grow basis-2/5';
+  const half = 'min-w-32 grow basis-2/5';
   return (
     <Card title={t('trace.madeOn', { moment: format.moment(created_at) })}>
       <View accessible role="img" aria-label={t('trace.picture', { code: batch.code })} className="self-center">

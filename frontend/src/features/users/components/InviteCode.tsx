@@ -5,8 +5,7 @@ import { Linking } from 'react-native';
 import { Button, Card, Fact, Notice, Screen, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useHandOver } from '@/hooks/useHandOver';
-import { outlet } from '@/services/share';
-import { showToast } from '@/services/toast';
+import { useShareText } from '@/services/share/useShareText';
 import { useAppSelector, useFarm } from '@/store/hooks';
 import type { NewInvite } from '../store/userApi';
 
@@ -15,15 +14,13 @@ export function InviteCode({ invite }: { invite: NewInvite }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const handOver = useHandOver();
+  const shareText = useShareText();
   const server = useAppSelector((state) => state.session.server);
   const farm = useFarm().farm.name;
   const { code, email } = invite;
   const [profile, until] = [t(`common.profile.${invite.profile}`), useFormat().moment(invite.expires_at)];
   const message = t('users.message', { farm, profile, server, email, code, until });
 
-  const share = async (): Promise<void> => {
-    if ((await outlet.shareText(message)) === 'copied') showToast(t('users.copied'));
-  };
   const mail = (): Promise<unknown> => {
     const parts = [email, t('users.subject', { farm }), message.replaceAll('\n', '\r\n')];
     const [to = '', subject, body] = parts.map(encodeURIComponent);
@@ -41,7 +38,7 @@ export function InviteCode({ invite }: { invite: NewInvite }): ReactElement {
         <Fact label={t('users.validUntil')} value={until} />
       </Card>
       <Notice text={t('users.sendIt')} />
-      <Button icon="share-outline" label={t('users.share')} onPress={() => handOver(share)} />
+      <Button icon="share-outline" label={t('users.share')} onPress={() => shareText(message, t('users.copied'))} />
       <Button kind="outline" icon="mail-outline" label={t('users.mail')} onPress={() => handOver(mail)} />
       <Button kind="plain" label={t('common.done')} onPress={navigation.goBack} />
     </Screen>

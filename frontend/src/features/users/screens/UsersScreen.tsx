@@ -1,7 +1,7 @@
 import type { Membership, MembershipChange } from '@aquafarm/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRows, Button, Card, QueryView, Screen, useConfirm, type Action, type Question } from '@/components';
+import { ActionRows, Button, Card, QueryView, Screen, type Action } from '@/components';
 import { useDevice } from '@/features/sync/components/DeviceProvider';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,25 +15,14 @@ import { useChangeMembershipMutation, useMembershipsQuery } from '../store/userA
 export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
-  const confirm = useConfirm();
   const attempt = useAttempt();
   const ownId = useAppSelector((state) => state.session.account?.user.id);
   const query = useMembershipsQuery(useFarm().farm.id);
   const [changeMembership] = useChangeMembershipMutation();
   const [opened, setOpened] = useState<Membership | null>(null);
 
-  const questionFor = ({ user_id, email }: Membership, { active }: MembershipChange): Question | null => {
-    const yes = t(active === false ? 'users.deactivate' : 'users.stepDown');
-    if (user_id === ownId) return { title: t('users.ownTitle'), body: t('users.ownBody'), yes };
-    return active === false
-      ? { title: t('users.deactivateTitle'), body: t('users.deactivateBody', { email }), yes }
-      : null;
-  };
-
   const apply = async (member: Membership, change: MembershipChange): Promise<void> => {
     setOpened(null);
-    const question = questionFor(member, change);
-    if (question && !(await confirm({ ...question, danger: true }))) return;
     if (!(await attempt(() => changeMembership({ id: member.id, ...change }).unwrap()))) return;
     showToast(t('common.saved'));
     await device.sync();
@@ -76,7 +65,12 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement 
             members.filter(({ active }) => !active),
           )}
           {opened && (
-            <MemberSheet member={opened} onChange={(change) => apply(opened, change)} onClose={() => setOpened(null)} />
+            <MemberSheet
+              member={opened}
+              isOwn={opened.user_id === ownId}
+              onChange={(change) => apply(opened, change)}
+              onClose={() => setOpened(null)}
+            />
           )}
         </Screen>
       )}

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Screen } from '@/components';
+import { Empty } from '@/components';
 import { useCan } from '@/store/hooks';
 
-/** In place of a screen that needs a unit. */
+/** In place of what needs a unit. */
 export function NoUnits(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canAdd = useCan('administer');
   return (
-    <Screen>
-      <Empty
-        icon="water-outline"
-        title={t('farms.noUnits')}
-        hint={t(canAdd ? 'farms.noUnitsHint' : 'farms.noUnitsAskAdmin')}
-        action={canAdd ? { label: t('farms.addUnit'), onPress: () => navigation.navigate('UnitForm') } : undefined}
-      />
-    </Screen>
+    <Empty
+      icon="water-outline"
+      title={t('farms.noUnits')}
+      hint={t(canAdd ? 'farms.noUnitsHint' : 'farms.noUnitsAskAdmin')}
+      action={canAdd ? { label: t('farms.addUnit'), onPress: () => navigation.navigate('UnitForm') } : undefined}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { DAY_MS, breachOf, safeRange, type WaterLine, type WaterParam, type Wate
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, LineChart, Text, type Series } from '@/components';
+import { Badge, Card, Heading, LineChart, Text, type Series } from '@/components';
 import { colors, seriesColors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { formatMeasure } from '../measures';
@@ -67,15 +67,13 @@ export function ParamChart({ param, water }: { param: WaterParam; water: WaterSe
   };
 
   return (
-    <Card
-      title={title}
-      edge={breach ? 'error' : undefined}
-      action={
+    <Card edge={breach ? 'error' : undefined}>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Heading className="shrink">{title}</Heading>
         <Text variant="heading" tone={breach ? 'error' : 'green'}>
           {show(latest.y)}
         </Text>
-      }
-    >
+      </View>
       <View className="-mt-2 gap-1">
         <Text variant="small" tone="muted">{`${format.moment(toInstant(latest.x))} · ${latest.label}`}</Text>
         {breach && <Badge tone="error" icon="alert-circle" label={t(`water.side.${breach.side}`)} />}

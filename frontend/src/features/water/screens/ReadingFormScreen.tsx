@@ -1,7 +1,7 @@
 import { Refusal, WATER_PARAMS, byParam, measuredIn, readingSchema, type ReadingInput } from '@aquafarm/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '@/components';
+import { Notice, Screen, Text } from '@/components';
 import { FormScreen, MomentField, Pair, useSchemaForm } from '@/components/forms';
 import { useEntrySaver } from '@/hooks/useEntrySaver';
 import { useUnits } from '@/hooks/useFarmLists';
@@ -32,7 +32,12 @@ export function ReadingFormScreen({ route }: ScreenProps<'ReadingForm'>): ReactE
     return saveEntries([{ path: '/readings', body }]);
   };
 
-  if (!units.length) return <NoUnits />;
+  if (!units.length)
+    return (
+      <Screen>
+        <NoUnits />
+      </Screen>
+    );
   return (
     <FormScreen form={form} save={save}>
       {record?.refusal && <Notice tone="error" text={refusalText(record.refusal)} />}

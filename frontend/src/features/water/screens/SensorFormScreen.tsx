@@ -7,8 +7,8 @@ import { useDevice } from '@/features/sync/components/DeviceProvider';
 import { useUnits } from '@/hooks/useFarmLists';
 import { useTitle } from '@/hooks/useTitle';
 import type { ScreenProps } from '@/navigation/routes';
+import { useShareText } from '@/services/share/useShareText';
 import { useAppSelector } from '@/store/hooks';
-import { KeyButton } from '../components/KeyButton';
 import { NoUnits } from '../components/NoUnits';
 import { UnitField } from '../components/UnitField';
 import { useCreateSensorMutation } from '../store/waterApi';
@@ -20,6 +20,7 @@ function examplePost(server: string, key: string): string {
 
 function NewKey({ sensorKey, onDone }: { sensorKey: string; onDone(): void }): ReactElement {
   const { t } = useTranslation();
+  const shareText = useShareText();
   const server = useAppSelector((state) => state.session.server);
   return (
     <Screen>
@@ -28,14 +29,19 @@ function NewKey({ sensorKey, onDone }: { sensorKey: string; onDone(): void }): R
         <Text selectable variant="strong" className="rounded-lg bg-page p-3">
           {sensorKey}
         </Text>
-        <KeyButton sensorKey={sensorKey} />
+        <Button
+          kind="outline"
+          icon="share-outline"
+          label={t('water.shareKey')}
+          onPress={() => shareText(sensorKey, t('water.copied'))}
+        />
       </Card>
       <Card title={t('water.example')}>
         <Text selectable variant="caption" className="rounded-lg bg-page p-3">
           {examplePost(server, sensorKey)}
         </Text>
       </Card>
-      <Button size="large" label={t('water.done')} onPress={onDone} />
+      <Button size="large" label={t('common.done')} onPress={onDone} />
     </Screen>
   );
 }
@@ -54,9 +60,14 @@ export function SensorFormScreen({ navigation }: ScreenProps<'SensorForm'>): Rea
   };
 
   if (created) return <NewKey sensorKey={created.key} onDone={navigation.goBack} />;
-  if (!units.length) return <NoUnits />;
+  if (!units.length)
+    return (
+      <Screen>
+        <NoUnits />
+      </Screen>
+    );
   return (
-    <FormScreen form={form} save={save} saveLabel={t('water.createKey')}>
+    <FormScreen form={form} save={save} saveLabel={t('water.createKey')} onSaved={() => undefined}>
       <TextField name="name" label={t('water.sensorName')} hint={t('water.sensorNameHint')} />
       <UnitField />
     </FormScreen>

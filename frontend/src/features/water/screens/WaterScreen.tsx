@@ -116,5 +116,11 @@ function UnitWater({
 export function WaterScreen({ route, navigation }: ScreenProps<'Water'>): ReactElement {
   const units = useUnits();
   const unit = units.find(({ id }) => id === route.params?.unitId) ?? units[0];
-  return unit ? <UnitWater unit={unit} units={units} navigation={navigation} /> : <NoUnits />;
+  return unit ? (
+    <UnitWater unit={unit} units={units} navigation={navigation} />
+  ) : (
+    <Screen>
+      <NoUnits />
+    </Screen>
+  );
 }

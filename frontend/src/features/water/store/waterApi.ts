@@ -1,32 +1,6 @@
-import {
-  MAX_PAGE,
-  type AlertRule,
-  type AlertRuleInput,
-  type Page,
-  type Sensor,
-  type SensorInput,
-  type WaterSeries,
-} from '@aquafarm/domain';
-import { toFailure, type Failure, type Send } from '@/services/http';
-import { api, sendAsUser } from '@/store/api';
-
-async function wholeList<Item>(
-  send: Send,
-  url: string,
-  farm_id: string,
-): Promise<{ data: Item[] } | { error: Failure }> {
-  const data: Item[] = [];
-  try {
-    for (let cursor: string | null = ''; cursor !== null;) {
-      const page: Page<Item> = await send({ url, params: { farm_id, limit: MAX_PAGE, cursor } });
-      data.push(...page.items);
-      cursor = page.next;
-    }
-    return { data };
-  } catch (error) {
-    return { error: toFailure(error) };
-  }
-}
+import { type AlertRule, type AlertRuleInput, type Sensor, type SensorInput, type WaterSeries } from '@aquafarm/domain';
+import { api } from '@/store/api';
+import { readPages } from '@/store/readPages';
 
 export const {
   useWaterSeriesQuery,
@@ -43,7 +17,7 @@ export const {
       providesTags: ['Farm', 'NewAlerts'],
     }),
     sensors: build.query<Sensor[], string>({
-      queryFn: (farmId, store) => wholeList<Sensor>(sendAsUser(store), '/sensors', farmId),
+      queryFn: (farm_id, store) => readPages(store, { url: '/sensors', params: { farm_id } }),
       providesTags: ['Farm'],
     }),
     createSensor: build.mutation<Sensor & { key: string }, SensorInput>({
@@ -51,7 +25,7 @@ export const {
     }),
     revokeSensor: build.mutation<Sensor, string>({ query: (id) => ({ url: `/sensors/${id}`, method: 'DELETE' }) }),
     alertRules: build.query<AlertRule[], string>({
-      queryFn: (farmId, store) => wholeList<AlertRule>(sendAsUser(store), '/alert-rules', farmId),
+      queryFn: (farm_id, store) => readPages(store, { url: '/alert-rules', params: { farm_id } }),
       providesTags: ['Farm'],
     }),
     saveAlertRule: build.mutation<AlertRule, AlertRuleInput & { farm_id: string; id?: string }>({
