@@ -131,7 +131,7 @@ test('too much feed from an expired lot asks first, and a correction returns the
   await app.save();
   await expect.poll(() => onHand(farm, lot)).toBe(17);
 
-  await app.open(farm, 'warehouse');
+  await app.tab('Warehouse');
   await app.sees('Low stock');
   await app.isAccessible();
   await app.tap('Adjust, Starter');

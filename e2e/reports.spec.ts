@@ -17,8 +17,7 @@ test('check 5: from 5 g to 15 g in ten days on 30 kg of feed is an ADG of 1.0 g/
   farm,
 }) => {
   await growFrom5To15(farm);
-  await app.open(farm, 'more');
-  await app.tap('Reports');
+  await app.open(farm, 'reports');
   await app.seesFigure('ADG', '1.0 g/day');
   await app.seesFigure('FCR', '0.3');
   await app.isAccessible();

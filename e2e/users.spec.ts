@@ -3,17 +3,14 @@ import { PASSWORD, ago, expect, newEmail, test } from './support';
 
 test('check 10: a feeder has no Users screen, in the menu or by link', async ({ app, farm, page }) => {
   const feeder = await farm.join('feeder');
-  await app.open(farm, 'users');
-  await app.sees(feeder.session.user.email);
-
-  await app.open(feeder, 'more');
-  await expect(app.button('Change password')).toBeVisible();
-  await expect(app.button('Users')).toHaveCount(0);
   for (const path of ['users', 'invite-form']) {
     await app.open(feeder, path);
     await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
     await expect(page.getByText(/^(Users|Members|Invite someone)$/)).toHaveCount(0);
   }
+  await app.tab('More');
+  await expect(app.button('Change password')).toBeVisible();
+  await expect(app.button('Users')).toHaveCount(0);
 });
 
 test('an Admin invites someone, changes their profile and deactivates them, but stays the last Admin', async ({
@@ -35,6 +32,10 @@ test('an Admin invites someone, changes their profile and deactivates them, but 
   await app.tap('Share invite');
   await app.sees('The invite is copied');
   const [, code] = /Invite code: (\S+)/.exec(await page.evaluate(() => navigator.clipboard.readText()))!;
+  // As on a page served over plain HTTP.
+  await page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'clipboard'));
+  await app.tap('Share invite');
+  await app.sees('Select the text and copy it.');
   await app.tap('Done');
   await app.sees(/^Technician · expires/);
   await app.isAccessible();

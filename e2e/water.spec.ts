@@ -28,6 +28,11 @@ test('check 8: a sensor posts oxygen under the rule, and a push and a notificati
   await app.tap('Create its key');
   const key = (await app.text(/^afs_/).textContent())!;
   await app.isAccessible();
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+  await app.tap('Share the key');
+  await app.sees('The key is copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(key);
   await app.tap('Done');
   await app.sees('Waiting for its first reading');
   await expect(page.getByText(key)).toHaveCount(0);
@@ -97,9 +102,13 @@ test('a reading for a unit that was deleted meanwhile turns red, and is mended',
   expect(await farm.all(`/readings?unit_id=${kept}`)).toMatchObject([{ temp_c: 27 }]);
 });
 
-test("the ledger's notifications are listed, open their batch, and are marked as read", async ({ app, farm, page }) => {
+test("the ledger's notifications open their record, from another farm too, and are marked as read", async ({
+  app,
+  farm,
+  page,
+}) => {
   const batch = await farm.stock(ago(60), 1000, 300, { code: 'T-1' });
-  await farm.enter(batch, 'harvest', ago(5), { count: 100, total_kg: 30 });
+  const harvest = await farm.enter(batch, 'harvest', ago(5), { count: 100, total_kg: 30 });
   await farm.enter(batch, 'health', ago(9), {
     kind: 'treatment',
     product: 'Salt',
@@ -108,8 +117,11 @@ test("the ledger's notifications are listed, open their batch, and are marked as
     withdrawal_days: 30,
   });
   await farm.offer(batch, 'harvest', ago(1), { count: 100, total_kg: 30 });
-  await app.open(farm, 'notifications');
-  await app.sees('A harvest of batch T-1 broke a hold');
+  await app.open(await farm.newFarm({ name: 'Hill Top' }), 'notifications');
+  await app.tap(/Lake Side.*A harvest of batch T-1 broke a hold/);
+  await app.tap('Open that farm');
+  await expect(page).toHaveURL(new RegExp(`event-detail.*${harvest}`));
+  await app.tap('Back');
   await app.tap(/Harvest of batch T-1 refused/);
   await expect(page).toHaveURL(new RegExp(`batch-detail.*${batch}`));
   await app.tap('Back');
