@@ -60,8 +60,8 @@ test('check 8: a sensor posts oxygen under the rule, and a push and a notificati
   expect((await post({ do_mgl: 5 })).status).toBe(401);
 });
 
-test('a reading entered offline is pending, and reaches the server once', async ({ app, farm, context }) => {
-  const unit = await farm.addUnit();
+test('an offline reading reaches the server once, or turns red if its unit is gone', async ({ app, farm, context }) => {
+  const [unit, kept] = [await farm.addUnit(), await farm.addUnit()];
   await app.open(await farm.join('feeder'), 'water');
   await app.sees('No readings yet');
   await context.setOffline(true);
@@ -84,16 +84,12 @@ test('a reading entered offline is pending, and reaches the server once', async 
   expect(await farm.all(`/readings?unit_id=${unit}`)).toMatchObject([
     { do_mgl: 5.5, ph: 7.2, temp_c: null, source: 'manual' },
   ]);
-});
 
-test('a reading for a unit that was deleted meanwhile turns red, and is mended', async ({ app, farm, context }) => {
-  const [gone, kept] = [await farm.addUnit(), await farm.addUnit()];
-  await app.open(farm, 'water');
   await app.tap('Log a reading');
   await context.setOffline(true);
   await app.fill({ Temperature: '27' });
   await app.save();
-  await farm.must('DELETE', `/units/${gone}`);
+  await farm.must('DELETE', `/units/${unit}`);
   await context.setOffline(false);
   await app.tap(/Refused.*27\s°C/);
   await app.select('Unit', 'Pond 2');
@@ -117,12 +113,16 @@ test("the ledger's notifications open their record, from another farm too, and a
     withdrawal_days: 30,
   });
   await farm.offer(batch, 'harvest', ago(1), { count: 100, total_kg: 30 });
+  await farm.offer(batch, 'harvest', ago(2), { count: 50, total_kg: 15 });
   await app.open(await farm.newFarm({ name: 'Hill Top' }), 'notifications');
   await app.tap(/Lake Side.*A harvest of batch T-1 broke a hold/);
   await app.tap('Open that farm');
   await expect(page).toHaveURL(new RegExp(`event-detail.*${harvest}`));
   await app.tap('Back');
-  await app.tap(/Harvest of batch T-1 refused/);
+  await app
+    .button(/Harvest of batch T-1 refused/)
+    .first()
+    .click();
   await expect(page).toHaveURL(new RegExp(`batch-detail.*${batch}`));
   await app.tap('Back');
   await app.tap('Mark all as read');
