@@ -1,7 +1,7 @@
 import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 
-// One of OWASP's equal-strength settings, chosen for its small memory: 16 MB a hash.
-const SCRYPT = { N: 2 ** 14, r: 8, p: 5 };
+// One of OWASP's equal-strength settings, chosen for its small memory: 8 MB a hash, which each of Node's 4 threads keeps.
+const SCRYPT = { N: 2 ** 13, r: 8, p: 10 };
 // No letter or digit that is mistaken for another when read aloud or typed.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 

@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-/** A browser offers `randomUUID` only over HTTPS, and farms serve the web app over plain HTTP too. */
-export const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+/** It starts with the time, so a queue of records lands on a few pages of the server's index and not on a thousand. */
+export const newId = (): string => v7({ random: getRandomValues(new Uint8Array(16)) });

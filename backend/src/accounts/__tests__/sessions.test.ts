@@ -92,6 +92,6 @@ test('the database holds no password, token or invite code', async () => {
   for (const secret of [PASSWORD, farm.session.token, code, code.replaceAll('-', '')])
     assert.ok(!stored.includes(secret));
   const hashes = users.map((user) => user.password_hash);
-  assert.ok(hashes.every((hash) => hash.startsWith('scrypt$16384$8$5$')));
+  assert.ok(hashes.every((hash) => hash.startsWith('scrypt$8192$8$10$')));
   assert.equal(new Set(hashes).size, hashes.length, 'equal passwords are salted apart');
 });
