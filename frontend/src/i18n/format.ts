@@ -1,7 +1,8 @@
 import { farmDay, farmTime, type Day, type Instant } from '@aquafarm/domain';
-import { format as formatDate, parseISO } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
 
 const NONE = '—';
 const NO_BREAK = '\u00a0';
