@@ -1,5 +1,5 @@
 import { breachesIn, endOfFarmDay, farmDay, isDay, viewBatch, type Day, type SharedBook } from '@aquafarm/domain';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionRows, Button, Card, Empty, LoadError, Loading, Notice, Screen, Text } from '@/components';
@@ -35,6 +35,8 @@ export function SummaryTab({ book, asOf, onAsOf, actions, onAllActions }: Summar
   const { past, isFeedKnown, error, retry } = usePastBatch(book, hadBegun ? pastEnd : undefined);
   const view = hadBegun && past && viewBatch(batch, pastEnd ?? now, tz, pastEnd ? past.state : undefined);
   const breaches = breachesIn(book);
+  // The cards below the fold follow a moment later, so that the batch opens sooner.
+  const hasOpened = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -82,6 +84,10 @@ export function SummaryTab({ book, asOf, onAsOf, actions, onAllActions }: Summar
               )}
             </Card>
           )}
+        </>
+      )}
+      {view && hasOpened && (
+        <>
           <IndicesCard batch={{ ...batch, ...past }} isFeedKnown={isFeedKnown} />
           <BalanceCard state={past.state} />
           <DeathsCard past={past} />
