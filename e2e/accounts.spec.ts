@@ -63,7 +63,7 @@ test('sign-in says to try again while the server is unreachable, and keeps what 
   await page.route('**/auth/signin', (route) => route.abort(), { times: 1 });
   await app.tap('Sign in');
   await app.sees('The server cannot be reached. Check the signal, then try again.');
-  await app.tap('Sign in');
+  await app.input('Password').press('Enter');
   await app.sees('Lake Side');
 });
 

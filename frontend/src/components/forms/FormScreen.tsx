@@ -12,7 +12,7 @@ import { Notice, type WayOut } from '../Notice';
 import { Text } from '../Text';
 import { useFocusInView } from './useFocusInView';
 import type { SchemaForm } from './useSchemaForm';
-import { useSubmit, type Save } from './useSubmit';
+import { SubmitContext, useSubmit, type Save } from './useSubmit';
 
 interface FormScreenProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
@@ -59,7 +59,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       <View ref={frame} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))} className="flex-1">
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top - bottom} className="flex-1">
           <ScrollView {...focusInView} keyboardShouldPersistTaps="handled">
-            <View className="w-full max-w-3xl gap-4 self-center p-4">{children}</View>
+            <View className="w-full max-w-3xl gap-4 self-center p-4">
+              <SubmitContext.Provider value={submit}>{children}</SubmitContext.Provider>
+            </View>
           </ScrollView>
           <View className="border-t border-line bg-white" style={{ paddingBottom: bottom }}>
             <View className="w-full max-w-3xl gap-2 self-center px-4 py-3">

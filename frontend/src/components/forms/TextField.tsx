@@ -1,10 +1,11 @@
 import { foldText } from '@aquafarm/domain';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
 import { Pills } from '../Pills';
 import { Field, useField, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
+import { SubmitContext } from './useSubmit';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -41,8 +42,10 @@ export function EmailField(props: FieldProps): ReactElement {
 export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [isShown, setShown] = useState(false);
+  const submit = useContext(SubmitContext);
   return (
     <TextField
+      onSubmitEditing={submit}
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}

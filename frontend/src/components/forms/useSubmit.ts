@@ -1,10 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { toFailure, type Failure } from '@/services/http';
 import type { SchemaForm } from './useSchemaForm';
 
 /** Saves a form's checked values. It throws to show a refusal, and resolves to false to stay on the form without one. */
 export type Save<Values> = (values: Values) => Promise<unknown>;
+
+/** Lets a field do what Save does. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 interface Submission {
   submit(): void;
