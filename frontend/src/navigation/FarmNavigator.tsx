@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { farmOpened } from '@/features/accounts/store/sessionSlice';
 import { NotificationWatcher } from '@/features/notifications/components/NotificationWatcher';
 import { useAppDispatch, useAppSelector, useProfile } from '@/store/hooks';
-import { STACK_LOOK } from './headers';
 import { HomeTabs } from './HomeTabs';
 import { FARM_LINKS } from './linking';
 import { RestWhenHidden } from './RestWhenHidden';
 import { ABILITY_FOR, type ScreenName, type StackParams } from './routes';
 import { SCREENS } from './screens';
+import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -31,7 +31,7 @@ export function FarmNavigator(): ReactElement {
       onReady={() => dispatch(farmOpened())}
     >
       <Stack.Navigator
-        screenOptions={STACK_LOOK}
+        screenOptions={({ navigation }) => stackOptions(navigation.isFocused())}
         screenLayout={({ children }) => <RestWhenHidden>{children}</RestWhenHidden>}
       >
         <Stack.Screen name="Tabs" component={HomeTabs} options={{ headerShown: false }} />
