@@ -87,8 +87,14 @@ export class Phone {
     await this.sync();
   }
 
+  /** Saves a form, and waits for the pull that follows a "yes". */
+  async enter(...entries: Entry[]): Promise<Entered> {
+    const entered = await this.device.enter(entries);
+    if (entered.status === 'stored') await this.sync();
+    return entered;
+  }
+
   sync = (): Promise<void> => this.device.sync();
-  enter = (...entries: Entry[]): Promise<Entered> => this.device.enter(entries);
   count = (batchId: string): number | undefined => this.farm.books[batchId]?.batch.state.count;
   line = (batchId: string, id: string): LedgerEvent => this.farm.books[batchId].lines.find((line) => line.id === id)!;
   /** How many records each `POST /sync` carried. */

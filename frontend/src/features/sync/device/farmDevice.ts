@@ -17,6 +17,7 @@ import {
 import { toFailure, type Failure, type Send } from '../../../services/http';
 import { CopyShelf } from './copyShelf';
 import { Outbox } from './outbox';
+import { POLL_MS } from './pacing';
 import { Puller, type Pulled } from './puller';
 import { Sender } from './sender';
 import type { DeviceSetup, DeviceState, Entered } from './types';
@@ -48,6 +49,9 @@ export class FarmDevice {
   private isOutboxStale = true;
   private round: Promise<void> = Promise.resolve();
   private nextRound: Promise<void> | null = null;
+  private lastPullMs = 0;
+  /** Called when a round has its verdicts, ahead of its pull. */
+  private readonly verdictWatchers = new Set<() => void>();
 
   private readonly send: Send = (call) => (this.isOpen ? this.setup.send(call) : Promise.reject(CLOSED));
 
@@ -94,7 +98,7 @@ export class FarmDevice {
       index: 0,
     }));
     if ('refusal' in queued) return { status: 'refused', ...queued };
-    await this.brieflyAwait(this.sync());
+    await this.brieflyAwait(queued.awaited);
 
     const records = queued.awaited.map((id) => this.outbox.find(id));
     const refusal = records[0]?.refusal;
@@ -103,7 +107,7 @@ export class FarmDevice {
       await this.discard(queued.added).catch(() => undefined);
       return { status: 'refused', refusal, index: 0 };
     }
-    return { status: records.every((record) => !record || record.stored_rev) ? 'stored' : 'pending' };
+    return { status: this.areStored(queued.awaited) ? 'stored' : 'pending' };
   }
 
   discard(ids: string[]): Promise<void> {
@@ -170,11 +174,23 @@ export class FarmDevice {
     return { awaited: plan.awaited, added };
   }
 
-  private async brieflyAwait(round: Promise<void>): Promise<void> {
+  private areStored(ids: string[]): boolean {
+    return ids.map((id) => this.outbox.find(id)).every((record) => !record || record.stored_rev);
+  }
+
+  /** Starts a round. A "yes" ends the wait at once; a "no" waits for the pull, which brings the figures behind it. */
+  private async brieflyAwait(ids: string[]): Promise<void> {
+    const round = this.sync();
     if (this.state.failure) return;
     await new Promise<void>((resolve) => {
-      const timer = setTimeout(resolve, VERDICT_WAIT_MS);
-      void round.then(() => resolve(clearTimeout(timer)));
+      const end = (): void => {
+        this.verdictWatchers.delete(endIfStored);
+        resolve(clearTimeout(timer));
+      };
+      const endIfStored = (): void => (this.areStored(ids) ? end() : undefined);
+      const timer = setTimeout(end, VERDICT_WAIT_MS);
+      this.verdictWatchers.add(endIfStored);
+      void round.then(end);
     });
   }
 
@@ -182,9 +198,13 @@ export class FarmDevice {
   private async runRound(): Promise<void> {
     try {
       if (this.isOutboxStale) await this.rereadOutbox();
-      await this.sender.sendAll();
+      const sinceLastPull = Math.abs(Date.parse(this.setup.now()) - this.lastPullMs);
+      await this.sender.sendAll(!this.state.failure && sinceLastPull < POLL_MS);
+      this.publish();
+      for (const watcher of this.verdictWatchers) watcher();
       const pulled = await this.puller.pull(this.copy);
       const [before, now] = [this.state.syncedAt, this.setup.now()];
+      this.lastPullMs = Date.parse(now);
       const syncedAt = minuteOf(before) === minuteOf(now) ? before : now;
       const isNews = pulled.copy !== this.copy || syncedAt !== before;
       await this.outbox.turns.take(() => this.takeIn(pulled));

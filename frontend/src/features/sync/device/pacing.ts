@@ -1,5 +1,5 @@
 /** With the round itself, a colleague's entry shows well within 10 s. */
-const POLL_MS = 4000;
+export const POLL_MS = 4000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 30_000;
 

@@ -41,11 +41,11 @@ export class Sender {
     private readonly onProgress: () => void,
   ) {}
 
-  /** Resolves once every due record has a verdict. */
-  async sendAll(): Promise<void> {
+  /** Resolves once every due record has a verdict. `isInTouch` says that the farm answered a moment ago. */
+  async sendAll(isInTouch: boolean): Promise<void> {
     if (!dueRecords(this.outbox.records).length) return;
     // Without this, a try with no signal would put records in doubt, and a lost membership would turn them all red.
-    await this.send({ url: `/farms/${this.farmId}/standing` });
+    if (!isInTouch) await this.send({ url: `/farms/${this.farmId}/standing` });
     for (let call = await this.claim(); call.length; call = await this.claim()) {
       this.onProgress();
       const results = await this.post(call).catch((error: unknown) => this.narrowDown(call, toFailure(error)));
