@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -7,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import type { Failure } from '@/services/http';
 import { Button } from '../Button';
-import { useConfirm } from '../Confirm';
 import { Notice, type WayOut } from '../Notice';
 import { Text } from '../Text';
 import { useFocusInView } from './useFocusInView';
+import { useLeaving } from './useLeaving';
 import type { SchemaForm } from './useSchemaForm';
 import { SubmitContext, useSubmit, type Save } from './useSubmit';
 
@@ -18,8 +17,8 @@ interface FormScreenProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
   save: Save<Values>;
   saveLabel?: string;
-  /** What follows a save. By default the form closes. */
-  onSaved?(): void;
+  /** For a form whose save puts something else in its place. */
+  staysOpen?: boolean;
   /** The button on a refusal. */
   wayOut?(failure: Failure): WayOut | undefined;
   /** Stays in view over Save, until there is a refusal to show. */
@@ -29,30 +28,15 @@ interface FormScreenProps<Values extends FieldValues> {
 
 /** Scrolling fields over a Save that stays above the keyboard. It asks before typed text is lost. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
-  const { form, save, saveLabel, onSaved, wayOut, result, children } = props;
+  const { form, save, saveLabel, staysOpen, wayOut, result, children } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const refusalText = useRefusalText();
   const { bottom } = useSafeAreaInsets();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { submit, isBusy, isSaved, failure } = useSubmit(form, save);
+  const { submit, isBusy, failure } = useSubmit(form, useLeaving(save, { isDirty, staysOpen }));
   const focusInView = useFocusInView();
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
-
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    const question = { title: t('common.discardTitle'), body: t('common.discardBody'), yes: t('common.discard') };
-    if (await confirm({ ...question, danger: true })) navigation.dispatch(data.action);
-  });
-
-  const leave = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
-  useEffect(() => {
-    if (!isSaved) return;
-    // The navigator lifts the guard above in a render of its own.
-    const timer = setTimeout(leave);
-    return () => clearTimeout(timer);
-  }, [isSaved]);
 
   return (
     <FormProvider {...form}>

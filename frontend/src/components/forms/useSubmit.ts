@@ -12,14 +12,13 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 interface Submission {
   submit(): void;
   isBusy: boolean;
-  isSaved: boolean;
   failure: Failure | null;
 }
 
 /** Checks and saves a form, once: a second tap does nothing while the first is at work, or after it succeeded. */
 export function useSubmit<Values extends FieldValues>(form: SchemaForm<Values>, save: Save<Values>): Submission {
   const isLocked = useRef(false);
-  const [status, setStatus] = useState<'open' | 'busy' | 'saved'>('open');
+  const [isBusy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
   // A refusal speaks of the values that were sent.
@@ -33,11 +32,9 @@ export function useSubmit<Values extends FieldValues>(form: SchemaForm<Values>, 
     } else setFailure(shown);
   };
 
-  const submit = async (): Promise<void> => {
-    if (isLocked.current) return;
-    isLocked.current = true;
+  const checkAndSave = async (): Promise<void> => {
     setFailure(null);
-    setStatus('busy');
+    setBusy(true);
     let isSaved = false;
     await form
       .handleSubmit(async (values) => {
@@ -45,8 +42,15 @@ export function useSubmit<Values extends FieldValues>(form: SchemaForm<Values>, 
       })()
       .catch((error: unknown) => showFailure(toFailure(error)));
     isLocked.current = isSaved;
-    setStatus(isSaved ? 'saved' : 'open');
+    setBusy(isSaved);
   };
 
-  return { submit: () => void submit(), isBusy: status !== 'open', isSaved: status === 'saved', failure };
+  const submit = (): void => {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    // Inside the tap's own event, React would draw the form again at each step of the save.
+    setTimeout(checkAndSave);
+  };
+
+  return { submit, isBusy, failure };
 }

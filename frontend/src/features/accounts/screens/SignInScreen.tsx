@@ -45,7 +45,7 @@ export function SignInScreen(): ReactElement {
       form={form}
       save={save}
       saveLabel={t(`accounts.submit.${way}`)}
-      onSaved={() => undefined}
+      staysOpen
       wayOut={({ code }) =>
         code === 'unreachable' && !isServerShown
           ? { label: t('accounts.checkServer'), onPress: () => setServerShown(true) }

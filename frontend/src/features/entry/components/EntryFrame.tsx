@@ -29,7 +29,7 @@ interface EntryFrameProps<Values extends object> extends ResultWords {
 export function EntryFrame<Values extends object>(props: EntryFrameProps<Values>): ReactElement {
   const { entry, toEvents, children, ...words } = props;
   const { t } = useTranslation();
-  const { draft, farm, idFor, setSaving } = useEntryScope();
+  const { draft, farm, idFor } = useEntryScope();
   const device = useDevice();
   const saveEntries = useEntrySaver();
   const askAboutSlips = useSlipQuestion();
@@ -45,14 +45,7 @@ export function EntryFrame<Values extends object>(props: EntryFrameProps<Values>
     // The refusal is on show already, over the button.
     if (trial.refused) showToast(t('entry.notSaved'), 'error');
     if (trial.refused || !(await askAboutSlips(sent, trial))) return false;
-    let isSaved = false;
-    setSaving(true);
-    try {
-      isSaved = await saveEntries(sent);
-    } finally {
-      if (!isSaved) setSaving(false);
-    }
-    return isSaved;
+    return saveEntries(sent);
   };
 
   const wayOut = (failure: Failure, refused: EventEntry | undefined): WayOut | undefined => {

@@ -14,9 +14,7 @@ interface EntryScope<Type extends EventType> {
   draft: EventDraft<Type>;
   /** The batch that the form is for, unless the user is to choose one. */
   fixedId?: string;
-  /** It stands still during a save. Else the form would judge its entry on top of itself. */
   farm: FarmCopy;
-  setSaving(isSaving: boolean): void;
   /** An id for something that the form makes, the same for the life of the form. */
   idFor(purpose: string): string;
 }
@@ -36,18 +34,10 @@ function Scoped({
   draft: EventDraft<EventType>;
   Form: ComponentType;
 }): ReactElement {
-  const live = useFarm();
-  const [still, setStill] = useState<FarmCopy | null>(null);
+  const farm = useFarm();
   const [seed] = useState(newId);
   const fixedId = draft.start?.batch_id ?? params.batchId;
-  const scope: EntryScope<EventType> = {
-    params,
-    draft,
-    fixedId,
-    farm: still ?? live,
-    setSaving: (isSaving) => setStill(isSaving ? live : null),
-    idFor: (purpose) => v5(purpose, seed),
-  };
+  const scope: EntryScope<EventType> = { params, draft, fixedId, farm, idFor: (purpose) => v5(purpose, seed) };
   // A queued stocking that was refused has no batch yet.
   const needsBook = fixedId && (draft.original || draft.start?.type !== 'stocking');
   return (

@@ -24,7 +24,7 @@ function FarmForm({ children }: { children?: ReactNode }): ReactElement {
   const save = async (values: FarmInput): Promise<void> =>
     void dispatch(farmCreated(await createFarm(values).unwrap()));
   return (
-    <FormScreen form={form} save={save} saveLabel={t('farms.create')} onSaved={() => undefined}>
+    <FormScreen form={form} save={save} saveLabel={t('farms.create')} staysOpen>
       <FarmFields />
       {children}
     </FormScreen>

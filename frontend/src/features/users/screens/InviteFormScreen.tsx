@@ -14,12 +14,7 @@ export function InviteFormScreen(): ReactElement {
   const form = useSchemaForm(inviteSchema, { farm_id: useFarm().farm.id, email: '', profile: 'feeder' });
   if (made) return <InviteCode invite={made} />;
   return (
-    <FormScreen
-      form={form}
-      save={(values) => invite(values).unwrap()}
-      saveLabel={t('users.makeCode')}
-      onSaved={() => undefined}
-    >
+    <FormScreen form={form} save={(values) => invite(values).unwrap()} saveLabel={t('users.makeCode')} staysOpen>
       <EmailField name="email" label={t('accounts.email')} hint={t('users.emailHint')} />
       <CardField name="profile" label={t('users.profile')} options={options} />
     </FormScreen>

@@ -67,7 +67,7 @@ export function SensorFormScreen({ navigation }: ScreenProps<'SensorForm'>): Rea
       </Screen>
     );
   return (
-    <FormScreen form={form} save={save} saveLabel={t('water.createKey')} onSaved={() => undefined}>
+    <FormScreen form={form} save={save} saveLabel={t('water.createKey')} staysOpen>
       <TextField name="name" label={t('water.sensorName')} hint={t('water.sensorNameHint')} />
       <UnitField />
     </FormScreen>

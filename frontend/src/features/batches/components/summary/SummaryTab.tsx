@@ -35,8 +35,18 @@ export function SummaryTab({ book, asOf, onAsOf, actions, onAllActions }: Summar
   const { past, isFeedKnown, error, retry } = usePastBatch(book, hadBegun ? pastEnd : undefined);
   const view = hadBegun && past && viewBatch(batch, pastEnd ?? now, tz, pastEnd ? past.state : undefined);
   const breaches = breachesIn(book);
-  // The cards below the fold follow a moment later, so that the batch opens sooner.
-  const hasOpened = useDeferredValue(true, false);
+  // The cards below the fold follow a moment later, so that the batch opens, and a new entry shows, sooner.
+  const lowerCards = useDeferredValue(
+    view && (
+      <>
+        <IndicesCard batch={{ ...batch, ...past }} isFeedKnown={isFeedKnown} />
+        <BalanceCard state={past.state} />
+        <DeathsCard past={past} />
+        <AboutCard view={view} />
+      </>
+    ),
+    false,
+  );
 
   return (
     <Screen>
@@ -86,14 +96,7 @@ export function SummaryTab({ book, asOf, onAsOf, actions, onAllActions }: Summar
           )}
         </>
       )}
-      {view && hasOpened && (
-        <>
-          <IndicesCard batch={{ ...batch, ...past }} isFeedKnown={isFeedKnown} />
-          <BalanceCard state={past.state} />
-          <DeathsCard past={past} />
-          <AboutCard view={view} />
-        </>
-      )}
+      {lowerCards}
     </Screen>
   );
 }
