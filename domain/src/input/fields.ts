@@ -1,37 +1,58 @@
 import * as yup from 'yup';
 import { isDay } from '../days';
-import { problem } from './problems';
+import { problem, type ProblemName } from './problems';
 
 export const MAX_TEXT = 2000;
 export const MAX_NAME = 120;
 export const MAX_FISH = 1_000_000_000;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const INSTANT = /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+const IN_UTC = /\.\d{3}Z$/;
 // PostgreSQL cannot store NUL, and neither engine can store half an emoji.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
 export const REQUIRED = problem('required');
 
-// Every builder makes an optional field that takes null as "left out". None turns one JSON type into another.
+/** What a field does with a value that was given. It is kept in the field's `meta` as `rule`. */
+export interface Rule<Value = never> {
+  tidy(given: unknown): unknown;
+  /** Is given only a value of the field's type. */
+  problemWith(value: Value): string | false;
+}
 
-function tidied(tidy: (text: string) => string): yup.StringSchema {
-  return yup
-    .string()
-    .transform((_, given: unknown) => (typeof given === 'string' ? tidy(given) || undefined : (given ?? undefined)))
-    .typeError(problem('not_text'));
+export const RULE_TEST = 'rule';
+
+const asGiven = (given: unknown): unknown => given ?? undefined;
+
+/** An optional field that takes null as "left out". It never turns one JSON type into another. */
+function ruled<S extends yup.Schema>(schema: S, wrongType: ProblemName, rule: Rule<NonNullable<yup.InferType<S>>>): S {
+  return schema
+    .transform((_, given: unknown) => rule.tidy(given))
+    .typeError(problem(wrongType))
+    .test(RULE_TEST, (value, { createError }) => {
+      const message = value !== undefined && rule.problemWith(value);
+      return !message || createError({ message });
+    })
+    .meta({ rule });
+}
+
+function tidied(tidyText: (text: string) => string, problemWith: Rule<string>['problemWith']): yup.StringSchema {
+  const tidy = (given: unknown): unknown => (typeof given === 'string' ? tidyText(given) || undefined : asGiven(given));
+  return ruled(yup.string(), 'not_text', { tidy, problemWith });
+}
+
+function upTo(maxLength: number): Rule<string>['problemWith'] {
+  return (value) => value.length > maxLength && problem('too_long', maxLength);
 }
 
 /** Text kept exactly as typed, such as a password. */
 export function verbatim(): yup.StringSchema {
-  return tidied((given) => given).max(MAX_TEXT, problem('too_long', MAX_TEXT));
+  return tidied((given) => given, upTo(MAX_TEXT));
 }
 
 export function text(maxLength: number = MAX_TEXT): yup.StringSchema {
-  return tidied((given) => given.replace(UNSTORABLE, '').normalize().trim()).max(
-    maxLength,
-    problem('too_long', maxLength),
-  );
+  return tidied((given) => given.replace(UNSTORABLE, '').normalize().trim(), upTo(maxLength));
 }
 
 export function name(): yup.StringSchema {
@@ -39,41 +60,51 @@ export function name(): yup.StringSchema {
 }
 
 export function id(): yup.StringSchema {
-  return tidied((given) => given.toLowerCase()).matches(UUID, problem('not_id'));
+  return tidied(
+    (given) => given.toLowerCase(),
+    (value) => !UUID.test(value) && problem('not_id'),
+  );
 }
 
 export function day(): yup.StringSchema {
-  return tidied((given) => given.trim()).test('day', problem('not_day'), (given) => !given || isDay(given));
+  return tidied(
+    (given) => given.trim(),
+    (value) => !isDay(value) && problem('not_day'),
+  );
 }
 
 function isInstant(given: string): boolean {
-  return isDay(INSTANT.exec(given)?.[1] ?? '');
+  return INSTANT.test(given) && isDay(given.slice(0, 10));
 }
 
 /** An instant, put in UTC so that instants sort as text. */
 export function instant(): yup.StringSchema {
-  return tidied((given) => (isInstant(given) ? new Date(given).toISOString() : given)).test(
-    'instant',
-    problem('not_instant'),
-    (given) => !given || isInstant(given),
+  return tidied(
+    (given) => (!IN_UTC.test(given) && isInstant(given) ? new Date(given).toISOString() : given),
+    (value) => !isInstant(value) && problem('not_instant'),
   );
 }
 
 export function choice<const T extends string>(options: readonly T[]): yup.StringSchema<T | undefined> {
-  return tidied((given) => given.trim().toLowerCase()).oneOf(options, problem('one_of', options.join(', ')));
+  return tidied(
+    (given) => given.trim().toLowerCase(),
+    (value) => !options.includes(value as T) && problem('one_of', options.join(', ')),
+  ) as yup.StringSchema<T | undefined>;
+}
+
+function outside(value: number, min: number, max: number): string | false {
+  return (value < min && problem('at_least', min)) || (value > max && problem('at_most', max));
 }
 
 export function measure(min: number, max: number): yup.NumberSchema {
-  return yup
-    .number()
-    .transform((_, given: unknown) => given ?? undefined)
-    .typeError(problem('not_number'))
-    .min(min, problem('at_least', min))
-    .max(max, problem('at_most', max));
+  return ruled(yup.number(), 'not_number', { tidy: asGiven, problemWith: (value) => outside(value, min, max) });
 }
 
 export function whole(min: number, max: number = MAX_FISH): yup.NumberSchema {
-  return measure(min, max).integer(problem('not_whole'));
+  return ruled(yup.number(), 'not_number', {
+    tidy: asGiven,
+    problemWith: (value) => outside(value, min, max) || (!Number.isInteger(value) && problem('not_whole')),
+  });
 }
 
 /** A whole number in a query string, where everything is text. */
@@ -82,14 +113,19 @@ export function wholeInQuery(min: number, max: number): yup.NumberSchema {
 }
 
 export function flag(): yup.BooleanSchema {
-  return yup
-    .boolean()
-    .transform((_, given: unknown) => given ?? undefined)
-    .typeError(problem('not_flag'));
+  return ruled(yup.boolean(), 'not_flag', { tidy: asGiven, problemWith: () => false });
 }
 
 export function flagInQuery(): yup.BooleanSchema {
   return yup.boolean().typeError(problem('not_flag'));
+}
+
+/** An object whose fields another schema will check. */
+export function anyRecord(): yup.MixedSchema {
+  return ruled(yup.mixed(), 'not_object', {
+    tidy: asGiven,
+    problemWith: (value) => (typeof value !== 'object' || Array.isArray(value)) && problem('not_object'),
+  });
 }
 
 export function record<Shape extends yup.ObjectShape>(

@@ -1,7 +1,6 @@
 import { ArraySchema, MixedSchema, ObjectSchema, ValidationError, type InferType, type Schema } from 'yup';
 import { Refusal } from '../refusal';
 import { describeProblem } from './problems';
-import { quickPass } from './quickPass';
 
 export function invalid(field: string, message: string): Refusal {
   return new Refusal('invalid', describeProblem(field, message), { field, problem: message });
@@ -26,7 +25,7 @@ function knownPart(schema: unknown, value: unknown): unknown {
 /** Returns the tidied value, or throws an `invalid` refusal that names the field. */
 export function parse<S extends Schema>(schema: S, value: unknown): InferType<S> {
   try {
-    return quickPass(schema, value) ?? schema.validateSync(knownPart(schema, value), { disableStackTrace: true });
+    return schema.validateSync(knownPart(schema, value), { disableStackTrace: true });
   } catch (error) {
     if (error instanceof ValidationError) throw invalid(error.path || 'body', error.message);
     throw error;

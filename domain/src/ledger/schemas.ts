@@ -1,7 +1,21 @@
-import { mixed, type InferType, type Schema } from 'yup';
-import { REQUIRED, choice, day, flag, id, instant, measure, name, record, text, whole } from '../input/fields';
-import { invalid, parse } from '../input/parse';
+import type { AnyObjectSchema, InferType } from 'yup';
+import {
+  REQUIRED,
+  anyRecord,
+  choice,
+  day,
+  flag,
+  id,
+  instant,
+  measure,
+  name,
+  record,
+  text,
+  whole,
+} from '../input/fields';
+import { invalid } from '../input/parse';
 import { problem } from '../input/problems';
+import { parseQuickly } from '../input/quickPass';
 import type { EventInput } from './events';
 
 export const EVENT_TYPES = [
@@ -103,14 +117,12 @@ const PAYLOAD_SCHEMAS = {
   health: healthSchema,
 };
 
-const envelopeSchema = record({
+export const envelopeSchema = record({
   client_id: id().required(REQUIRED),
   batch_id: id().required(REQUIRED),
   type: choice(EVENT_TYPES).required(REQUIRED),
   at: instant().required(REQUIRED),
-  payload: mixed()
-    .required(REQUIRED)
-    .test('object', problem('not_object'), (given) => typeof given === 'object' && !Array.isArray(given)),
+  payload: anyRecord().required(REQUIRED),
   replaces: id(),
   reason: text(),
   confirm: flag(),
@@ -121,12 +133,12 @@ export type DeletionInput = InferType<typeof deletionSchema>;
 
 /** Checks the body of `POST /events`. */
 export function parseEvent(body: unknown): EventInput {
-  const envelope = parse(envelopeSchema, body);
-  const schema: Schema =
+  const envelope = parseQuickly(envelopeSchema, body);
+  const schema: AnyObjectSchema =
     envelope.type === 'transfer'
-      ? TRANSFER_SCHEMAS[parse(transferModeSchema, envelope.payload).mode]
+      ? TRANSFER_SCHEMAS[parseQuickly(transferModeSchema, envelope.payload).mode]
       : PAYLOAD_SCHEMAS[envelope.type];
-  const payload = parse(schema, envelope.payload);
+  const payload = parseQuickly(schema, envelope.payload);
   for (const field of ['child_batch_id', 'target_batch_id']) {
     if (payload[field] === envelope.batch_id) throw invalid(field, problem('same_batch'));
   }

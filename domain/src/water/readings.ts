@@ -1,8 +1,9 @@
 import type { NumberSchema } from 'yup';
 import type { Instant } from '../days';
 import { REQUIRED, id, instant, measure, record } from '../input/fields';
-import { invalid, parse } from '../input/parse';
+import { invalid } from '../input/parse';
 import { problem } from '../input/problems';
+import { parseQuickly } from '../input/quickPass';
 
 export const WATER_PARAMS = ['temp_c', 'do_mgl', 'ph', 'nh3_mgl', 'hardness_mgl', 'saturation_pct', 'depth_m'] as const;
 export type WaterParam = (typeof WATER_PARAMS)[number];
@@ -63,7 +64,7 @@ export const readingSchema = record({
 });
 
 export function parseReading(body: unknown): ReadingInput {
-  const reading = parse(readingSchema, body);
+  const reading = parseQuickly(readingSchema, body);
   if (!measuredIn(reading).length) throw invalid('body', problem('no_values'));
   return reading;
 }
