@@ -28,32 +28,34 @@ const REMEMBERED = 5000;
 
 /** Asking Intl about a zone costs more than all the rules of an entry, and far more with a phone's polyfill. */
 function remembered<Key, Value>(work: (key: Key, tz: string) => Value): (key: Key, tz: string) => Value {
-  const known = new Map<string, Value>();
+  const byZone = new Map<string, Map<Key, Value>>();
   return (key, tz) => {
-    const name = `${key} ${tz}`;
-    if (known.size > REMEMBERED) known.clear();
-    if (!known.has(name)) known.set(name, work(key, tz));
-    return known.get(name) as Value;
+    if ((byZone.get(tz)?.size ?? Infinity) > REMEMBERED) byZone.set(tz, new Map());
+    const known = byZone.get(tz) as Map<Key, Value>;
+    if (!known.has(key)) known.set(key, work(key, tz));
+    return known.get(key) as Value;
   };
 }
 
 const offsetAtUtcMidnight = remembered((utcDay: number, tz) => tzOffset(tz, new Date(utcDay * DAY_MS)));
+const dayNumbered = remembered((days: number) => dayOfUtc(days * DAY_MS));
 
-function wallClock(at: Instant, tz: string): string {
+/** What the farm's clock reads, as ms since 1970 on that clock. */
+function wallClock(at: Instant, tz: string): number {
   const ms = Date.parse(at);
   const utcDay = Math.floor(ms / DAY_MS);
   const offset = offsetAtUtcMidnight(utcDay, tz);
   const clocksChange = offset !== offsetAtUtcMidnight(utcDay + 1, tz);
-  return new Date(ms + (clocksChange ? tzOffset(tz, new Date(ms)) : offset) * MINUTE_MS).toISOString();
+  return ms + (clocksChange ? tzOffset(tz, new Date(ms)) : offset) * MINUTE_MS;
 }
 
 export function farmDay(at: Instant, tz: string): Day {
-  return wallClock(at, tz).slice(0, 10);
+  return dayNumbered(Math.floor(wallClock(at, tz) / DAY_MS), tz);
 }
 
 /** The farm's clock at that instant, `HH:mm`. */
 export function farmTime(at: Instant, tz: string): string {
-  return wallClock(at, tz).slice(11, 16);
+  return new Date(wallClock(at, tz)).toISOString().slice(11, 16);
 }
 
 export function farmInstant(day: Day, time: string, tz: string): Instant {

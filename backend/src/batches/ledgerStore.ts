@@ -8,6 +8,7 @@ import {
   notFound,
   reaches,
   withLine,
+  type Awaitable,
   type Batch,
   type Book,
   type Checkpoint,
@@ -79,9 +80,11 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   }
 
   /** Throws 404 for another farm's batch, so that its id is not taken for a free one. */
-  async batch(id: string): Promise<Batch | undefined> {
-    const held = this.batches.get(id);
-    if (held) return held.batch;
+  batch(id: string): Awaitable<Batch | undefined> {
+    return this.batches.get(id)?.batch ?? this.readBatch(id);
+  }
+
+  private async readBatch(id: string): Promise<Batch | undefined> {
     const [row] = await batchesById(this.write.db, id);
     if (!row) return undefined;
     if (row.farm_id !== this.write.farmId) throw notFound('batch');
@@ -90,13 +93,17 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
     return batch;
   }
 
-  async book(batch: Batch, from: Place, until?: Place): Promise<Book> {
+  book(batch: Batch, from: Place, until?: Place): Awaitable<Book> {
     const atEnd = bookAtEnd(batch, from);
     if (atEnd) return atEnd;
     const held = this.batches.get(batch.id) as HeldBatch;
     if (held.tail && reaches(held.tail, from)) return { ...held.tail, batch };
     const last = this.lastRead;
     if (last?.book.batch === batch && last.from === from && last.until === until) return last.book;
+    return this.readBook(held, batch, from, until);
+  }
+
+  private async readBook(held: HeldBatch, batch: Batch, from: Place, until?: Place): Promise<Book> {
     await this.flush();
     const opening = await checkpointBefore(this.write.db, batch.id, from);
     const isShort = batch.state.lines - (opening?.state.lines ?? 0) <= LONGEST_TAIL;

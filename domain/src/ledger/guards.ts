@@ -31,7 +31,7 @@ export function requireRightTo({ add, remove }: Change, profile: Profile): void 
 }
 
 export function requireNotFuture(at: Instant, now: Instant): void {
-  if (Date.parse(at) - Date.parse(now) > CLOCK_SLACK_MS) {
+  if (at > now && Date.parse(at) - Date.parse(now) > CLOCK_SLACK_MS) {
     throw new Refusal('in_future', `${at} is in the future. Check the date, and the device's clock.`);
   }
 }

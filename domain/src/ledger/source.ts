@@ -37,6 +37,6 @@ export function runNow<Result>(reading: Reading<Result>): Result {
 
 export async function runAwaiting<Result>(reading: Reading<Result>): Promise<Result> {
   let turn = reading.next();
-  while (!turn.done) turn = reading.next(await turn.value);
+  while (!turn.done) turn = reading.next(turn.value instanceof Promise ? await turn.value : turn.value);
   return turn.value;
 }
