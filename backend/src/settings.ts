@@ -16,7 +16,9 @@ export interface Settings {
 }
 
 /** A mistake of the operator's, told in one line and with no stack. */
-export class SetupError extends Error {}
+export class SetupError extends Error {
+  override name = 'SetupError';
+}
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 

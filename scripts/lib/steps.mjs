@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expoExport } from './expo.mjs';
@@ -16,11 +16,14 @@ export function buildServer() {
   const inputs = ['package.json', 'package-lock.json', 'domain/src', 'backend/src'];
   return whenStale({ label: 'Building the server', folder: 'dist/server', inputs }, async () => {
     const { build } = await import('esbuild');
+    rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true });
     await build({
       absWorkingDir: ROOT,
-      entryPoints: ['backend/src/cli/main.ts'],
-      outfile: 'dist/server/main.mjs',
+      entryPoints: ['backend/src/cli/main.ts', 'backend/src/cli/serverThread.ts'],
+      outdir: 'dist/server',
+      outExtension: { '.js': '.mjs' },
       bundle: true,
+      splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',
