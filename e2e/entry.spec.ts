@@ -221,16 +221,16 @@ test('kilograms typed for grams are asked about, and scoops that make 15 g after
   await expect.poll(async () => (await farm.batch(batch)).avg_weight_g).toBe(15);
 });
 
-test('a treatment is recorded for all batches of a shared unit, and ended for all', async ({ app, farm }) => {
+test('a treatment is recorded for all batches that shared its unit, and ended for all', async ({ app, farm }) => {
   const unit_id = await farm.addUnit();
   const tilapia = await farm.stock(ago(30), 1000, 100, { unit_id });
-  const catfish = await farm.stock(ago(30), 200, 300, { unit_id, species: 'Catfish' });
+  const catfish = await farm.stock(ago(2), 200, 300, { unit_id, species: 'Catfish' });
+  await farm.enter(catfish, 'transfer', ago(1), { mode: 'whole', target_unit_id: await farm.addUnit() });
   await app.open(farm, `health-form?batchId=${tilapia}`);
-  await app.fill({ Product: 'Florfenicol' });
   await app.pickDay('Date', dayAgo(3));
   await app.tap('Save');
-  await app.sees('Fill this in.');
-  await app.fill({ 'Withdrawal days': '12' });
+  await expect(app.page.getByText('Fill this in.')).toHaveCount(2);
+  await app.fill({ Product: 'Florfenicol', 'Withdrawal days': '12' });
   await app.sees('This holds the fish until it is given an end');
   await app.isAccessible();
   await app.save();

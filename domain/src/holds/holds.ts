@@ -28,9 +28,21 @@ export interface Hold {
   records: HealthRecord[];
 }
 
-export function releaseDayOf({ kind, start, end, withdrawal_days }: Payloads['health']): Day | null {
-  const lastDay = end ?? (kind === 'vaccine' ? start : null);
-  return lastDay && shiftDay(lastDay, withdrawal_days);
+/** The days on which a record is given. */
+export interface Course {
+  kind: HealthKind;
+  start: Day;
+  end?: Day | null;
+}
+
+/** Null while it goes on. A vaccine with no end is given in one day. */
+export function lastDayOf({ kind, start, end }: Course): Day | null {
+  return end ?? (kind === 'vaccine' ? start : null);
+}
+
+export function releaseDayOf(record: Payloads['health']): Day | null {
+  const lastDay = lastDayOf(record);
+  return lastDay && shiftDay(lastDay, record.withdrawal_days);
 }
 
 export function healthRecordOf({ id, batch_id, payload }: LedgerEvent<'health'>): HealthRecord {

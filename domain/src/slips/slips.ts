@@ -3,7 +3,7 @@ import { foldText } from '../input/text';
 import type { Book } from '../ledger/book';
 import type { LedgerEvent } from '../ledger/events';
 import { figureSlips } from './figures';
-import { holdSlips, withdrawalSlips } from './health';
+import { holdSlips, withdrawalSlips, wrongBatchSlips } from './health';
 import type { Slip } from './kinds';
 
 export type { Slip };
@@ -46,9 +46,13 @@ function repeatSlips(books: Book[], event: LedgerEvent, tz: string): Slip[] {
 export function slipsOf(books: Record<string, Book>, event: LedgerEvent, tz: string, original?: LedgerEvent): Slip[] {
   if (original && gistOf(original, tz) === gistOf(event, tz)) return [];
   const [own, all] = [books[event.batch_id], Object.values(books)];
+  const knownStart = original?.type === 'health' ? original.payload.start : undefined;
   return [
     ...(event.type === 'transfer' ? holdSlips(books, event, tz) : []),
     ...(event.type === 'health' ? withdrawalSlips(all, event) : []),
+    ...(own && event.type === 'health' && event.payload.start !== knownStart
+      ? wrongBatchSlips(own.batch, event, tz)
+      : []),
     ...(own ? figureSlips(own, event, tz) : []),
     ...repeatSlips(all, event, tz),
   ];

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { shiftDay } from '../../days';
 import { tryRecord, type FarmCopy, type OutboxRecord } from '../../device';
 import type { LedgerEvent } from '../../ledger';
-import { occupantsOf, slipsOf } from '..';
+import { occupantsOf, slipsOf, unitMatesOf } from '..';
 
 const TZ = 'Asia/Manila';
 const day = (n: number) => shiftDay('2026-05-01', n);
@@ -139,6 +139,21 @@ test('a withdrawal period shorter than the product’s last is asked about', () 
   assert.equal(kinds('b', 'health', at(9), treatment(9, 12, 0, 'Salt')), '');
 });
 
+test('a health record is asked about when its fish were in another batch on its first day', () => {
+  const { enter, slips, kinds } = stockedFarm();
+  enter('a', 'transfer', at(5), { mode: 'split', child_batch_id: 'c', target_unit_id: 'lake', count: 400 });
+  assert.deepEqual(slips('c', 'health', at(9), treatment(4, 7, 10)), [{ kind: 'before_split', at: at(5) }]);
+  assert.equal(kinds('c', 'health', at(9), treatment(5, 7, 10)), '');
+  assert.equal(kinds('a', 'health', at(9), treatment(-9, -7, 10)), '');
+
+  enter('b', 'transfer', at(5), { mode: 'merge', target_batch_id: 'a' });
+  assert.deepEqual(slips('b', 'health', at(9), treatment(6, 7, 10)), [{ kind: 'after_emptied', at: at(5) }]);
+  assert.equal(kinds('b', 'health', at(9), treatment(5, 7, 10)), '');
+
+  const open = enter('c', 'health', at(9), treatment(4, null, 10));
+  assert.equal(kinds('c', 'health', at(9), treatment(4, 7, 10), open), '');
+});
+
 test('mixing fish is asked about when one side is held for longer', () => {
   const { enter, slips } = stockedFarm();
   const merge = (from: string, into: string, n: number) =>
@@ -170,4 +185,19 @@ test('a unit’s occupants are those of the instant asked for', () => {
       .map((batch) => batch.id)
       .join();
   assert.deepEqual([-1, 5, 11, 12].map(inPond), ['', 'a', '', 'b']);
+});
+
+test('a treatment concerns every batch that shared the water on one of its days, and no other', () => {
+  const { enter, batches } = stockedFarm();
+  enter('b', 'transfer', at(12), { mode: 'whole', target_unit_id: 'pond' });
+  enter('b', 'transfer', at(14), { mode: 'whole', target_unit_id: 'cage' });
+  enter('c', 'stocking', at(20), { ...STOCKING, unit_id: 'lake' });
+  enter('a', 'transfer', at(25), { mode: 'whole', target_unit_id: 'lake' });
+  const mates = (start: number, end: number | null, kind: 'treatment' | 'vaccine' = 'treatment') =>
+    unitMatesOf(batches(), batches()[0]!, { kind, start: day(start), end: end === null ? null : day(end) }, TZ)
+      .map((batch) => batch.id)
+      .join();
+  assert.deepEqual([mates(10, 16), mates(10, 12), mates(14, 16), mates(24, 26)], ['b', 'b', 'b', 'c']);
+  assert.deepEqual([mates(10, 11), mates(15, 24)], ['', '']);
+  assert.deepEqual([mates(10, null), mates(10, null, 'vaccine')], ['b,c', '']);
 });

@@ -62,6 +62,10 @@ export const en = {
     repeated: '{{code}} has the same entry already: {{when}}. Saving records it a second time.',
     restocked: 'This unit has the same stocking already, on {{day}}. Saving records it a second time.',
     short_withdrawal: '{{product}} had a withdrawal period of {{usual}} last time, and now has {{days}}.',
+    before_split:
+      'This starts before {{code}} was split off on {{day}}, and would hold {{code}} alone. If all the fish had it then, record it on the batch they came from.',
+    after_emptied:
+      '{{code}} has had no fish since {{day}}, so this would hold none. Record it on the batch that the fish are in.',
     moves_quarantined:
       '{{code}} is in quarantine. The quarantine follows the fish, and what they carry may spread to the other unit.',
     spreads_hold: '{{code}} is on hold. Once the fish are mixed, none of {{target}} may be harvested {{until}}.',
@@ -161,6 +165,7 @@ export const en = {
     openHold: 'This holds the fish until it is given an end',
     noHold: 'This does not hold up a harvest',
     stillOpen: 'This record has no end yet, so its fish stay on hold.',
+    needsAdmin: 'This would let the fish go sooner, which only an Admin may do.',
     endToday: 'End it today',
     ended: 'Ended',
   },
@@ -232,6 +237,10 @@ export const fr: typeof en = {
     repeated: '{{code}} a déjà la même saisie : {{when}}. Elle serait comptée deux fois.',
     restocked: 'Cette unité a déjà le même empoissonnement, le {{day}}. Il serait compté deux fois.',
     short_withdrawal: '{{product}} avait un délai d’attente de {{usual}} la dernière fois, contre {{days}} ici.',
+    before_split:
+      'Cette fiche commence avant la création de {{code}}, le {{day}}, et ne bloquerait que {{code}}. Si tous les poissons étaient concernés, enregistrez-la sur leur lot d’origine.',
+    after_emptied:
+      '{{code}} est vide depuis le {{day}} : cette fiche ne bloquerait aucun poisson. Enregistrez-la sur le lot où ils se trouvent.',
     moves_quarantined:
       '{{code}} est en quarantaine. La quarantaine suit les poissons, et ce qu’ils portent peut gagner l’autre unité.',
     spreads_hold:
@@ -332,6 +341,7 @@ export const fr: typeof en = {
     openHold: 'Poissons bloqués tant que la fiche n’a pas de fin',
     noHold: 'Cette fiche ne retarde aucune récolte',
     stillOpen: 'Cette fiche n’a pas de fin : ses poissons restent bloqués.',
+    needsAdmin: 'Cela libérerait les poissons plus tôt, ce que seul un administrateur peut faire.',
     endToday: 'Terminer aujourd’hui',
     ended: 'Terminé',
   },

@@ -41,6 +41,9 @@ function useSlipText(): (slip: Slip, event: LedgerEvent, farm: FarmCopy) => stri
         const [days, usual] = [slip.days, slip.usual_days].map((count) => t('common.days', { count }));
         return t('entry.slip.short_withdrawal', { product: slip.product, days, usual });
       }
+      case 'before_split':
+      case 'after_emptied':
+        return t(`entry.slip.${slip.kind}`, { code, day: format.dayOf(slip.at) });
       case 'moves_quarantined':
         return t('entry.slip.moves_quarantined', { code });
       default: {

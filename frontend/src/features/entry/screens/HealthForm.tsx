@@ -5,6 +5,7 @@ import {
   healthSchema,
   parse,
   releaseDayOf,
+  shortensHold,
   type Batch,
   type Day,
   type Payloads,
@@ -17,18 +18,22 @@ import { Notice } from '@/components';
 import { DayField, Field, NumberField, Pair, PillField, TextField, TickCard, useField } from '@/components/forms';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { useCan } from '@/store/hooks';
 import { BatchFrame } from '../components/BatchFrame';
 import { useEntryScope } from '../components/entryScreen';
 import type { FormEvent } from '../entries';
 import { batchesIn, useBatchForm } from '../hooks/useBatchForm';
 import { ENTRY_FIELDS, fieldOf } from '../hooks/useEntryForm';
-import { coTreated, unitMates, type Companion } from '../sharedTreatment';
+import { coTreated, copiedAt, unitMates, type Companion } from '../sharedTreatment';
 import { distinct } from '../suggestions';
 
 const MOST_BATCHES = 500;
 const schema = healthSchema.shape({
   ...ENTRY_FIELDS,
   left_out: fields.list(fields.id().required(), MOST_BATCHES),
+  product: fieldOf(healthSchema, 'product').when('kind', ([kind], product) =>
+    kind === 'quarantine' ? product : product.required(fields.REQUIRED),
+  ),
   // A medicine's period has no default: a 0 that nobody chose would let treated fish go.
   withdrawal_days: fieldOf(healthSchema, 'withdrawal_days').when('kind', ([kind], days) =>
     kind === 'quarantine' ? days.default(0) : days,
@@ -72,7 +77,7 @@ export function HealthForm(): ReactElement {
   const { original } = draft;
   const today = farmDay(useNow(), farm.farm.tz);
   const entry = useBatchForm(schema, {
-    kind: HEALTH_KINDS.find((kind) => kind === params.kind) ?? 'treatment',
+    kind: HEALTH_KINDS.find((name) => name === params.kind) ?? 'treatment',
     product: '',
     dose: '',
     start: today,
@@ -80,31 +85,33 @@ export function HealthForm(): ReactElement {
     withdrawal_days: null,
     left_out: [],
   });
-  const { form, typed, valid, batch, at } = entry;
-  const isQuarantine = typed.kind === 'quarantine';
-  const mates = batch && !draft.start ? unitMates(farm, batch, at, typed.start) : [];
+  const { form, typed, valid, batch } = entry;
+  const { kind, start, end } = typed;
+  const isQuarantine = kind === 'quarantine';
+  const mates = batch && kind && start && !draft.start ? unitMates(farm, batch, { kind, start, end }) : [];
   const companions = original && !params.recordId ? coTreated(farm, original) : mates;
   const included = companions.filter((other) => !typed.left_out?.includes(other.batch.id));
   const codes = included.map((other) => other.batch.code).join(', ');
   const headline = useReleaseText(valid && parse(healthSchema, valid));
 
   const toEvents = (values: InferType<typeof schema>, own: Batch): FormEvent[] =>
-    [{ batch: own }, ...included].map(({ batch: { id }, original: replaced }: Companion) => ({
+    [{ batch: own }, ...included].map(({ batch: given, original: replaced }: Companion) => ({
       type: 'health',
-      batch_id: id,
-      at: values.at,
+      batch_id: given.id,
+      at: given === own ? values.at : copiedAt(given, values.at),
       payload: parse(healthSchema, values),
       original: replaced,
     }));
 
   const followDate = (day: Day, before: Day): void => {
-    if (!draft.start && typed.start === before) form.setValue('start', day, { shouldDirty: true });
+    if (!draft.start && start === before) form.setValue('start', day, { shouldDirty: true });
   };
   const endToday = (): void => {
     form.setValue('end', today, { shouldDirty: true });
     if (!form.getValues('reason' as never)) form.setValue('reason' as never, t('entry.health.ended') as never);
   };
-  const isOpen = original && !releaseDayOf(original.payload) && !typed.end;
+  const isOpen = original && !releaseDayOf(original.payload) && !end;
+  const needsAdmin = !useCan('administer') && original && valid && shortensHold(original.payload, valid);
 
   return (
     <BatchFrame
@@ -149,6 +156,7 @@ export function HealthForm(): ReactElement {
         meaning="count"
         optional={isQuarantine}
       />
+      {needsAdmin && <Notice tone="warning" text={t('entry.health.needsAdmin')} />}
       {companions.length > 0 && (
         <Companions label={t(original ? 'entry.health.alsoCorrect' : 'entry.health.shared')} companions={companions} />
       )}

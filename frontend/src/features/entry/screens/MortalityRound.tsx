@@ -1,4 +1,4 @@
-import { fields, mortalitySchema, occupantsOf, problem, unitAt, type Batch } from '@aquafarm/domain';
+import { fields, mortalitySchema, problem, unitAt, unitOccupied, type Batch } from '@aquafarm/domain';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function MortalityRound(): ReactElement {
   const labelOf = (batch: Batch): string => `${farm.units[unitOf(batch)]?.name} · ${batch.code}`;
   // A count that was typed stays in view, whatever the date becomes.
   const isListed = (batch: Batch): boolean =>
-    occupantsOf([batch], unitOf(batch), at).length > 0 || (typed.deaths?.[batch.id]?.count ?? 0) !== 0;
+    unitOccupied(batch, at) !== null || (typed.deaths?.[batch.id]?.count ?? 0) !== 0;
   const listed = sortByName(batches.filter(isListed), labelOf);
 
   const toEvents = (values: NonNullable<typeof valid>): FormEvent[] =>
