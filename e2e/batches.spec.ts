@@ -136,7 +136,7 @@ test('a refused deletion leads to the entry in its way, and goes through once th
   await app.tap(/^4,000 fish split to Pond 2 as T27-1/);
   await app.tap('Delete');
   await app.fill({ Reason: 'The net was torn' });
-  await app.sees(`A later entry would no longer hold: Deaths, ${shown(10)}`);
+  await app.sees(`A later entry would no longer be possible: Deaths, ${shown(10)}`);
   await app.tap('Delete the entry');
   await app.tap('See that entry');
   await app.sees('3 fish died');

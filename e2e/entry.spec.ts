@@ -96,7 +96,7 @@ test('a late entry goes to the batch that was in the unit then, unless a later e
   await app.pickDay('Date', dayAgo(20));
   await app.sees('B001 · Pond 1');
   await app.fill({ 'Dead fish': '11' });
-  await app.sees(`A later entry would no longer hold: Harvest, ${shown(dayAgo(10))}, 09:00.`);
+  await app.sees(`A later entry would no longer be possible: Harvest, ${shown(dayAgo(10))}, 09:00.`);
   await app.tap('See that entry');
   await expect(app.button(/^Correct/)).toBeVisible();
   await app.tap('Back');
@@ -122,6 +122,9 @@ test('an entry older than the ledger on the phone waits for the server offline, 
   await context.setOffline(false);
   await app.sees('995 fish, 9.95 kg after this');
   await app.sees('With the later entries: 875 fish, 8.75 kg');
+  await app.pickDay('Date', dayAgo(150));
+  await app.fill({ Time: '08:00' });
+  await app.sees(`began only on ${shown(dayAgo(150))}, 09:00`);
 });
 
 test('a round saves the deaths of several units together, and names the batch that is overdrawn', async ({
@@ -163,6 +166,10 @@ test('a grading fills an empty unit, mixes into an occupied one, and samples wha
     await part(app, title).getByRole('combobox').selectOption({ label: unit });
   }
   await expect(app.page.getByRole('radio', { name: /^Mix into B002/ })).toBeChecked();
+  const secondCount = part(app, 'Grade 2').getByRole('textbox', { name: 'Fish moved' });
+  await secondCount.fill('701');
+  await app.sees('The batch had only 1,000 fish');
+  await secondCount.fill('300');
   await app.tick('Also sample the fish that stay');
   await app.fill({ 'Fish weighed': '20', 'Their total weight': '1900' });
   await app.sees('400 fish, 38 kg after this');

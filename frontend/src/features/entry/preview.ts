@@ -51,6 +51,14 @@ function missingFor(entries: Entry[], verdicts: Verdict[], farm: FarmCopy): Stre
   return [...needed.filter((stretch) => !isOnDevice(farm, stretch)), ...feedings];
 }
 
+/** The grades of one form leave together, so the batch had what is left for this one plus those ahead of it. */
+function refusalOfAll(refusal: RefusalBody, entry: Entry, verdicts: Verdict[]): Preview['refused'] {
+  const isGrade = entry.path === '/events' && entry.body.type === 'transfer';
+  if (!isGrade || refusal.available === undefined) return { refusal, entry };
+  const available = verdicts.reduce((sum, { add }) => sum + (add?.parcel?.count ?? 0), refusal.available);
+  return { refusal: { ...refusal, available }, entry };
+}
+
 export function previewOf(before: FarmCopy, entries: Entry[], trials: Trial[]): Preview {
   const fitting = trials.filter((trial) => trial.outcome === 'fits');
   const verdicts = fitting.flatMap((trial) => trial.verdict ?? []);
@@ -60,7 +68,9 @@ export function previewOf(before: FarmCopy, entries: Entry[], trials: Trial[]): 
     after: fitting.at(-1)?.after ?? before,
     verdicts,
     refused:
-      last?.outcome === 'refused' ? { refusal: last.refusal, entry: entries[trials.length - 1] as Entry } : undefined,
+      last?.outcome === 'refused'
+        ? refusalOfAll(last.refusal, entries[trials.length - 1] as Entry, verdicts)
+        : undefined,
     isUnknown: trials.some((trial) => trial.outcome === 'unknown'),
     breaches: verdicts.flatMap((verdict) => verdict.breaches),
     missing: missingFor(entries, verdicts, before),

@@ -9,8 +9,10 @@ export const en = {
   remove: 'Remove {{title}}',
   choice: {
     empty: 'empty',
+    began: 'began only on {{when}}',
+    emptied: 'empty since {{when}}',
     none: 'No batch was in this unit at that time',
-    noneHint: 'Check the unit and the date.',
+    noneHint: 'Check the unit, the date and the time.',
     longAgo: 'A batch that was emptied over 90 days ago is not listed here. Open it from Batches.',
     noUnits: 'The farm has no pond, cage or lake yet. An Admin adds them.',
   },
@@ -182,8 +184,10 @@ export const fr: typeof en = {
   remove: 'Retirer {{title}}',
   choice: {
     empty: 'vide',
+    began: 'n’existe que depuis le {{when}}',
+    emptied: 'vide depuis le {{when}}',
     none: 'Aucun lot dans cette unité à ce moment',
-    noneHint: 'Vérifiez l’unité et la date.',
+    noneHint: 'Vérifiez l’unité, la date et l’heure.',
     longAgo: 'Un lot vidé depuis plus de 90 jours n’est pas proposé ici. Ouvrez-le depuis Lots.',
     noUnits: 'La ferme n’a encore ni étang, ni cage, ni lac. Un administrateur les ajoute.',
   },

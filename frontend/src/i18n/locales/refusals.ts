@@ -54,14 +54,14 @@ export const en = {
     zone_locked: 'The time zone cannot change once the farm has records.',
     already_replaced: 'This entry has been sent, corrected or deleted since you opened it. Look at the timeline again.',
     batch_closed: 'That batch is closed. An Admin can reopen it.',
-    batch_empty: 'The batch had no fish at that time. Check the date, or record a recount first.',
+    batch_empty: 'The batch had no fish at that time. Check the date and the time, or record a recount first.',
     batch_exists: 'That batch has been started already.',
-    before_start: 'The batch had not begun at that time. Check the date.',
+    before_start: 'The batch had not begun at that time. Check the date and the time.',
     breaks_later_event:
-      'A later entry would no longer hold: {{what}}, {{when}}. Correct that one first, or check this one.',
+      'A later entry would no longer be possible: {{what}}, {{when}}. Correct that one first, or check this one.',
     code_taken: 'Another batch has that code. Type another, or leave it empty.',
     exceeds_count:
-      'The batch had only {{available}} fish at that time. If there really are more, record a recount first.',
+      'The batch had only {{available}} fish at that time. If there really are more, it needs a recount first.',
     harvest_hold: '{{record}} holds these fish. Harvest is allowed from {{day}}.',
     has_plant_result: 'This harvest has a plant result, so it cannot be deleted. Correct it instead.',
     in_future: 'That time is in the future. Check the date, and the clock of this device.',
@@ -129,14 +129,14 @@ export const fr: typeof en = {
     already_replaced:
       'Cette saisie a été envoyée, corrigée ou supprimée depuis son ouverture. Consultez à nouveau l’historique.',
     batch_closed: 'Ce lot est clôturé. Un administrateur peut le rouvrir.',
-    batch_empty: 'Le lot était vide à ce moment. Vérifiez la date, ou enregistrez d’abord un recomptage.',
+    batch_empty: 'Le lot était vide à ce moment. Vérifiez la date et l’heure, ou enregistrez d’abord un recomptage.',
     batch_exists: 'Ce lot a déjà été créé.',
-    before_start: 'Le lot n’existait pas encore à ce moment. Vérifiez la date.',
+    before_start: 'Le lot n’existait pas encore à ce moment. Vérifiez la date et l’heure.',
     breaks_later_event:
-      'Une saisie ultérieure ne tiendrait plus : {{what}}, {{when}}. Corrigez-la d’abord, ou vérifiez celle-ci.',
+      'Une saisie ultérieure ne serait plus possible : {{what}}, {{when}}. Corrigez-la d’abord, ou vérifiez celle-ci.',
     code_taken: 'Un autre lot porte ce code. Saisissez-en un autre, ou laissez le champ vide.',
     exceeds_count:
-      'Le lot ne comptait que {{available}} poissons à ce moment. S’il y en a vraiment plus, enregistrez d’abord un recomptage.',
+      'Le lot ne comptait que {{available}} poissons à ce moment. S’il y en a vraiment plus, il faut d’abord un recomptage.',
     harvest_hold: '{{record}} bloque ces poissons. La récolte est permise à partir du {{day}}.',
     has_plant_result: 'Cette récolte a un résultat d’usine et ne peut pas être supprimée. Corrigez-la plutôt.',
     in_future: 'Ce moment est dans le futur. Vérifiez la date et l’horloge de l’appareil.',

@@ -24,14 +24,19 @@ function BatchLine({ batch, before, at }: { batch: Batch; before: BatchState | n
   const format = useFormat();
   const { farm } = useEntryScope();
   const unit = farm.units[before?.unit_id ?? unitAt(batch, at) ?? batch.state.unit_id];
-  const figures = before ? [t('common.fish', { count: before.count }), format.grams(before.avg_weight_g)] : [];
+  const standing = (): string[] => {
+    const began = batch.state.start.at;
+    if (at < began) return [t('entry.choice.began', { when: format.moment(began) })];
+    if (before?.emptied_at) return [t('entry.choice.emptied', { when: format.moment(before.emptied_at) })];
+    return before ? [t('common.fish', { count: before.count }), format.grams(before.avg_weight_g)] : [];
+  };
   return (
     <View className="flex-row items-center gap-3 rounded-2xl border border-line bg-white px-4 py-3">
       <IconTile name={UNIT_ICONS[unit?.type ?? 'pond']} />
       <View className="flex-1">
         <Text variant="strong">{[batch.code, unit?.name].filter(Boolean).join(' · ')}</Text>
         <Text variant="small" tone="muted">
-          {[batch.state.species, ...figures].join(' · ')}
+          {[batch.state.species, ...standing()].join(' · ')}
         </Text>
       </View>
     </View>
