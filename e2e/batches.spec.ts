@@ -271,7 +271,7 @@ test('an inherited hold shows on the card, the summary and the Health tab, where
   await app.tap(/^T1-1.*On hold, no end yet/);
   await app.sees(`Treatment (Florfenicol), from ${shown(12)}, inherited from T1`);
   await app.tab('Timeline');
-  await expect(app.button(/^Treatment: Florfenicol.*In T1/)).toBeVisible();
+  await expect(app.button(new RegExp(`^Treatment: Florfenicol.*From ${shown(12)}.*In T1`))).toBeVisible();
 
   await app.tab('Health');
   await app.sees('Inherited from T1');

@@ -33,6 +33,8 @@ interface Found extends Place {
   rev: number;
   event: EventView;
   vantage: string;
+  /** False for what was deleted, and for a health record entered after the fish had left its batch. */
+  hasCount: boolean;
 }
 
 // A correction can share its place with the event that it replaced.
@@ -80,7 +82,9 @@ async function findEvents(db: Db, batch: Batch, filter: TimelineFilter): Promise
     for (const row of rows) {
       const event = viewOfRow(row);
       const vantage = vantageOf(event, batch, upstream);
-      if (vantage) found.set(row.id, { at: row.at, seq: row.seq, rev: row.rev, event, vantage });
+      if (!vantage) continue;
+      const hasCount = !event.deleted && !isBefore(upstream.get(vantage) ?? event, event);
+      found.set(row.id, { at: row.at, seq: row.seq, rev: row.rev, event, vantage, hasCount });
     }
     return [...found.values()].sort(newestFirst).slice(0, filter.limit + 1);
   };
@@ -121,9 +125,9 @@ export async function timelinePage(
   ]);
   const states = new Map<string, BatchState | null>();
   for (const id of new Set(items.map((found) => found.vantage))) {
-    const live = items.filter((found) => found.vantage === id && !found.event.deleted);
+    const counted = items.filter((found) => found.vantage === id && found.hasCount);
     const ledger = id === batch.id ? batch : await getBatch(db, id);
-    for (const [eventId, state] of await statesAfter(db, ledger, live, tz)) states.set(eventId, state);
+    for (const [eventId, state] of await statesAfter(db, ledger, counted, tz)) states.set(eventId, state);
   }
   const others = items.flatMap(({ event }) => batchesOf(event)).filter((id) => id !== batch.id);
   const codes = { ...(await codesOf(db, others)), [batch.id]: batch.code };

@@ -18,7 +18,7 @@ export type TimelineEntry = EventView & {
   /** The batch that `count_after` and `weight_after_g` speak of: this one, or the earlier one that the fish were in. */
   seen_in: string;
   inherited: boolean;
-  /** Null on a deleted entry. */
+  /** Null on a deleted entry, and on a health record entered after these fish had left its batch. */
   count_after: number | null;
   weight_after_g: number | null;
   /** The codes of `seen_in`, `batch_id` and the batch that a split or merge sent fish to. */

@@ -70,7 +70,10 @@ describe('the timeline', () => {
     const { farm, parent, child } = await splitOffAndMixedBack();
     const carried = await farm.enter(parent, 'health', ago(2), treatment(45, 44));
     await farm.enter(parent, 'health', ago(45), treatment(39, 38));
-    assert.deepEqual(ids(await farm.timeline(child, '?types=health')), [carried]);
+    const timely = await farm.enter(parent, 'health', ago(48), treatment(48, 47));
+    const entries = await farm.timeline(child, '?types=health');
+    assert.deepEqual(ids(entries), [carried, timely]);
+    assert.deepEqual(brief(entries), ['health T1 null', 'health T1 900']);
   });
 
   test('filters by type, and keeps the running count', async () => {

@@ -31,6 +31,7 @@ export const en = {
     final: 'Final harvest',
     buyer: 'Buyer: {{buyer}}',
     graded: 'Graded at {{weight}}',
+    since: 'From {{day}}',
     release: 'Release day: {{day}}',
   },
   timeline: {
@@ -148,6 +149,7 @@ export const fr: typeof en = {
     final: 'Récolte finale',
     buyer: 'Acheteur : {{buyer}}',
     graded: 'Calibrés à {{weight}}',
+    since: 'À partir du {{day}}',
     release: 'Jour de levée : {{day}}',
   },
   timeline: {

@@ -92,7 +92,11 @@ export function useEventWords(): EventWords {
       }
       if (type !== 'health') return [];
       const release = releaseDayOf(payload);
-      return [release ? t('events.says.release', { day: format.day(release) }) : t('batches.health.noEnd')];
+      const days = [...new Set([payload.start, payload.end ?? payload.start])]
+        .map((day) => format.day(day))
+        .join(' – ');
+      if (!release) return [t('events.says.since', { day: days }), t('batches.health.noEnd')];
+      return [days, release > payload.start && t('events.says.release', { day: format.day(release) })];
     };
 
     return { sentence, cause, remark: (event) => remarks(event).filter(Boolean).join(' · ') };
