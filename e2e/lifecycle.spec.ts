@@ -82,6 +82,7 @@ test('a batch goes from stocking to harvest by tapping, and is all there after a
   await other.choose('Harvested');
   await other.tap(/^B001-1/);
   await other.seesFigure('Harvested weight', '208 kg');
+  await other.seesFigure('Average at harvest', '52 g');
   await other.tap('Back');
   await other.tap(/^B001(?!-)/);
   await other.seesFigure('Harvested weight', '289.5 kg');

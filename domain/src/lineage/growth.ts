@@ -1,5 +1,6 @@
 import type { Instant } from '../days';
 import { growthRates } from '../indices/indices';
+import { sampleAverage } from '../indices/weights';
 import type { BatchState, MergeSteps, Weighing } from '../ledger/batch';
 import { postLines, type Book } from '../ledger/book';
 import { receiverOf, type LedgerEvent } from '../ledger/events';
@@ -89,7 +90,7 @@ function measureOf({ event, after }: GrowthLine, batchId: string): Measure | und
   const { type, payload } = event;
   if (type === 'stocking') return { source: type, weight_g: payload.avg_weight_g, count: null };
   if (type === 'sampling') {
-    return { source: type, weight_g: payload.total_weight_g / payload.sample_count, count: payload.sample_count };
+    return { source: type, weight_g: sampleAverage(payload), count: payload.sample_count };
   }
   if (type === 'harvest' && after?.count === 0) {
     return { source: type, weight_g: after.latest.weight_g, count: payload.count };

@@ -1,4 +1,5 @@
 import { farmDaysBetween } from '../days';
+import { gramsEach, sampleAverage } from '../indices/weights';
 import type { BatchState } from '../ledger/batch';
 import { reaches, stateBefore, type Book } from '../ledger/book';
 import type { LedgerEvent } from '../ledger/events';
@@ -13,8 +14,8 @@ const GRADE_SPREAD = 4;
 
 /** The average weight that an event gives its fish, if it weighs them. */
 function weightIn({ type, payload }: LedgerEvent): number | undefined {
-  if (type === 'sampling') return payload.total_weight_g / payload.sample_count;
-  if (type === 'harvest') return (payload.total_kg * 1000) / payload.count;
+  if (type === 'sampling') return sampleAverage(payload);
+  if (type === 'harvest') return gramsEach(payload);
   return type === 'transfer' && payload.mode !== 'whole' ? payload.avg_weight_g : undefined;
 }
 

@@ -65,5 +65,6 @@ export function useBatchActions(batch: Batch): BatchActions {
     if (batch.closed) offer('reopen', 'lock-open-outline', reopen);
     else offer('close', 'lock-closed-outline', close);
   }
-  return { all, usual: all.filter(({ name }) => USUAL[has.fish ? 'stocked' : 'ended'].includes(name)) };
+  const usual = all.filter(({ name }) => USUAL[has.fish ? 'stocked' : 'ended'].includes(name));
+  return { all, usual: usual.length ? usual : all };
 }

@@ -1,4 +1,12 @@
-import { USUAL_CAUSES, receiverOf, releaseDayOf, sameText, type Happening, type Parcel } from '@aquafarm/domain';
+import {
+  USUAL_CAUSES,
+  receiverOf,
+  releaseDayOf,
+  sameText,
+  sampleAverage,
+  type Happening,
+  type Parcel,
+} from '@aquafarm/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
@@ -57,7 +65,7 @@ export function useEventWords(): EventWords {
           return t('events.says.stocking', { count, weight: format.grams(avg_weight_g), unit: unitName(unit_id) });
         }
         case 'sampling': {
-          const weight = format.grams(payload.total_weight_g / payload.sample_count);
+          const weight = format.grams(sampleAverage(payload));
           return t('events.says.sampling', { count: payload.sample_count, weight });
         }
         case 'mortality':

@@ -1,4 +1,13 @@
-import { fields, harvestSchema, holdAt, stockingSchema, type Payloads } from '@aquafarm/domain';
+import {
+  estimatedCount,
+  fields,
+  gramsEach,
+  harvestSchema,
+  holdAt,
+  sampleBehind,
+  stockingSchema,
+  type Payloads,
+} from '@aquafarm/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -23,21 +32,10 @@ const schema = harvestSchema.omit(['count', 'count_estimated']).shape({
   sample_g: onlyIf('method', 'weighed', fieldOf(stockingSchema, 'avg_weight_g')),
 });
 
-const fishIn = (kg: number, sample_g: number): number => Math.max(1, Math.round((kg * 1000) / sample_g));
-
 function payloadOf({ count, total_kg, sample_g, final, buyer, note }: InferType<typeof schema>): Payloads['harvest'] {
   const rest = { total_kg, final: final || undefined, buyer, note };
   if (!sample_g) return { ...rest, count: count as number };
-  return { ...rest, count: fishIn(total_kg, sample_g), count_estimated: true };
-}
-
-const gramsEach = ({ total_kg, count }: Payloads['harvest']): number => (total_kg * 1000) / count;
-
-/** The sample weight is not stored. This is the shortest one that gives the same count again. */
-function sampleBehind(harvest: Payloads['harvest']): number {
-  const exact = gramsEach(harvest);
-  const rounded = [0, 1, 2, 3, 4].map((decimals) => Number(exact.toFixed(decimals)));
-  return rounded.find((grams) => fishIn(harvest.total_kg, grams) === harvest.count) ?? exact;
+  return { ...rest, count: estimatedCount(total_kg, sample_g), count_estimated: true };
 }
 
 /** A colleague may have entered a treatment that this device has not heard of. */

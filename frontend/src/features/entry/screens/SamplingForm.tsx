@@ -1,4 +1,4 @@
-import { fields, parse, samplingSchema, type Payloads } from '@aquafarm/domain';
+import { fields, parse, sampleAverage, samplingSchema, sumOfScoops } from '@aquafarm/domain';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,34 +15,25 @@ const MOST_SCOOPS = 50;
 const schema = fields.record({ ...ENTRY_FIELDS, scoops: fields.list(samplingSchema, MOST_SCOOPS) });
 const BLANK_SCOOP = { sample_count: null, total_weight_g: null };
 
-function sumOf(scoops: Payloads['sampling'][]): Payloads['sampling'] {
-  const grams = scoops.reduce((sum, scoop) => sum + scoop.total_weight_g, 0);
-  return {
-    sample_count: scoops.reduce((sum, scoop) => sum + scoop.sample_count, 0),
-    // 0.1 and 0.2 must make 0.3.
-    total_weight_g: Number(grams.toPrecision(15)),
-  };
-}
-
 export function SamplingForm(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { start } = useEntryScope<'sampling'>().draft;
   const entry = useBatchForm(schema, { scoops: [start ? parse(samplingSchema, start.payload) : BLANK_SCOOP] });
   const scoops = useFieldArray({ control: entry.form.control, name: 'scoops' });
-  const sum = entry.valid && sumOf(entry.valid.scoops);
+  const sum = entry.valid && sumOfScoops(entry.valid.scoops);
   const remark =
     sum &&
     t('entry.sampling.average', {
       count: sum.sample_count,
-      weight: format.grams(sum.total_weight_g / sum.sample_count),
+      weight: format.grams(sampleAverage(sum)),
     });
   return (
     <BatchFrame
       entry={entry}
       remark={remark ?? undefined}
       toEvents={({ at, note, scoops: weighed }, { id }) => [
-        { type: 'sampling', batch_id: id, at, payload: { ...sumOf(weighed), note } },
+        { type: 'sampling', batch_id: id, at, payload: { ...sumOfScoops(weighed), note } },
       ]}
     >
       {scoops.fields.map(({ id }, n) => (

@@ -2,7 +2,9 @@ import {
   daysBetween,
   densityIn,
   farmDay,
+  gramsEach,
   lifeIndices,
+  sharesByHatchery,
   type Batch,
   type BatchState,
   type BatchView,
@@ -30,9 +32,13 @@ export function StockCard({ view, state, day, isToday }: StockCardProps): ReactE
   const density = densityIn(state, unit);
   const age = Math.max(0, daysBetween(farmDay(view.weighed_at, tz), day));
   const status = statusShown(view);
+  const { harvested, harvested_kg } = view.totals;
 
-  const figures: Figure[] = [
-    { label: t('batches.figure.count'), value: format.number(view.count_current) },
+  const count = { label: t('batches.figure.count'), value: format.number(view.count_current) };
+  const days = { label: t('batches.figure.days'), value: format.number(view.days_in_culture) };
+  const landed = { label: t('batches.figure.harvested'), value: format.kg(harvested_kg) };
+  const inTheWater: Figure[] = [
+    count,
     { label: t('batches.figure.biomass'), value: format.kg(view.biomass_kg) },
     {
       label: t('batches.figure.weight'),
@@ -46,9 +52,21 @@ export function StockCard({ view, state, day, isToday }: StockCardProps): ReactE
         ? t('batches.summary.fishPer', { fish: format.number(density.fish, 1), per: density.per })
         : t('batches.summary.noSize'),
     },
-    { label: t('batches.figure.days'), value: format.number(view.days_in_culture) },
-    { label: t('batches.figure.harvested'), value: format.kg(view.totals.harvested_kg) },
+    days,
+    landed,
   ];
+  const harvest: Figure[] = harvested
+    ? [
+        { ...landed, hint: t('common.fish', { count: harvested }) },
+        {
+          label: t('batches.figure.harvestWeight'),
+          value: format.grams(gramsEach({ total_kg: harvested_kg, count: harvested })),
+        },
+      ]
+    : [];
+  const figures = state.emptied_at
+    ? [...harvest, { ...count, hint: t('batches.summary.emptySince', { day: format.dayOf(state.emptied_at) }) }, days]
+    : inTheWater;
   return (
     <Card
       title={[view.species, unit?.name].filter(Boolean).join(' · ')}
@@ -101,13 +119,14 @@ export function IndicesCard({ batch, isFeedKnown }: { batch: Batch; isFeedKnown:
 export function AboutCard({ view }: { view: BatchView }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const hatcheries = [...new Set(view.origins.map((origin) => origin.hatchery))];
+  const hatcheries = sharesByHatchery(view.origins).map((share) => share.hatchery);
   return (
     <Card title={t('batches.summary.about')}>
+      <Fact label={t('events.field.code')} value={view.code} />
       <Fact label={t('batches.figure.status')} value={t(`batches.status.${statusShown(view)}`)} />
       <Fact label={t('batches.figure.stockedOn')} value={format.day(view.stocked_at)} />
       <Fact label={t('batches.figure.hatchery', { count: hatcheries.length })} value={hatcheries.join(', ')} />
-      <Fact label={t('batches.figure.weighedOn')} value={format.dayOf(view.weighed_at)} />
+      {view.count_current > 0 && <Fact label={t('batches.figure.weighedOn')} value={format.dayOf(view.weighed_at)} />}
     </Card>
   );
 }
