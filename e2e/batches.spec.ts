@@ -306,7 +306,10 @@ test('a breached harvest is on the card and the summary, however old, with no si
   await context.setOffline(false);
   await app.tap(new RegExp(`^${shown(150)}: 1,200 fish, 480.kg`));
   await app.seesFigure('Buyer', 'Marché Central');
-  await app.tap(/^Recall/);
+  await app.tap(/^Recall: Florfenicol/);
+  await app.seesFigure('Marché Central', '480 kg');
+  await app.tap('Back');
+  await app.tap(/^Recall.*came from/);
   await app.sees('Sanaga');
 });
 

@@ -29,6 +29,7 @@ export const en = {
   qrHint: 'The public page of these fish',
   recallHint: 'Where did these fish go?',
   recallRecord: 'Recall: {{name}}',
+  recallRecordHint: 'Where its fish went, from {{day}}',
   growth: {
     title: 'Average weight (g)',
     summary: 'Growth chart, from {{first}} to {{last}}',
@@ -116,6 +117,7 @@ export const fr: typeof en = {
   qrHint: 'La page publique de ces poissons',
   recallHint: 'Où sont allés ces poissons ?',
   recallRecord: 'Rappel : {{name}}',
+  recallRecordHint: 'Où sont allés ses poissons, depuis le {{day}}',
   growth: {
     title: 'Poids moyen (g)',
     summary: 'Courbe de croissance, de {{first}} à {{last}}',

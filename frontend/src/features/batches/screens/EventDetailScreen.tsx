@@ -1,9 +1,10 @@
-import { batchesOf, isOnlyHere, notFound, recordId, type ShownEvent } from '@aquafarm/domain';
+import { batchesOf, holdAt, isOnlyHere, notFound, recordId, type ShownEvent } from '@aquafarm/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionRows, Button, Card, Fact, LoadError, Loading, Screen, Text, type Action } from '@/components';
+import { useRecordRecall } from '@/features/lineage/useRecordRecall';
 import { useFormat } from '@/hooks/useFormat';
 import { useTitle } from '@/hooks/useTitle';
 import { FORM_OF_EVENT } from '@/navigation/forms';
@@ -18,11 +19,12 @@ import { useEventRecord, type EventRecord } from '../hooks/useEventRecord';
 import { useEventWords } from '../hooks/useEventWords';
 import { useOutbox } from '../hooks/useUnsent';
 
-/** The batches that an entry names, and the recall that starts from it. */
+/** The batches that an entry names, the recall that starts from it, and those of the holds that it broke. */
 function useLinks(event: ShownEvent, codes: EventRecord['codes']): Action[] {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const { books } = useFarm();
+  const { books, farm } = useFarm();
+  const recallOf = useRecordRecall();
   const canRecall = useCan('manage_batches') && !event.deleted && !event.unsent;
   const links = batchesOf(event).flatMap((batchId): Action[] => {
     const batch = books[batchId]?.batch;
@@ -40,7 +42,8 @@ function useLinks(event: ShownEvent, codes: EventRecord['codes']): Action[] {
     onPress: () =>
       navigation.navigate('Recall', event.type === 'harvest' ? { harvestId: event.id } : { healthId: event.id }),
   };
-  return [recall, ...links];
+  const broken = event.hold_breach ? holdAt(books[event.batch_id]?.batch.health ?? [], event, farm.tz) : null;
+  return [...(broken?.records ?? []).map(recallOf), recall, ...links];
 }
 
 interface EventDetailProps {

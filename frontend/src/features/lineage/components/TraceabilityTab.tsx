@@ -3,14 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRows, Card, Loading, Screen, type Action } from '@/components';
-import { EVENT_ICONS } from '@/constants/icons';
 import { WithBook } from '@/features/batches/components/WithBook';
-import { useFormat } from '@/hooks/useFormat';
 import type { Navigation } from '@/navigation/routes';
 import { useCan } from '@/store/hooks';
 import { FamilyPicture } from '../picture/FamilyPicture';
 import { useFamilyQuery } from '../store/lineageApi';
 import { useLineageWords } from '../useLineageWords';
+import { useRecordRecall } from '../useRecordRecall';
 import { useServerAnswer } from '../useServerAnswer';
 import { NeedsSignal } from './NeedsSignal';
 import { ShareBar } from './ShareBar';
@@ -34,7 +33,7 @@ function Origins({ batch, family }: { batch: Batch; family?: Family }): ReactEle
 
 function TraceActions({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const recallOf = useRecordRecall();
   const navigation = useNavigation<Navigation>();
   const actions: Action[] = [
     {
@@ -49,12 +48,7 @@ function TraceActions({ batch }: { batch: Batch }): ReactElement {
       detail: t('lineage.recallHint'),
       onPress: () => navigation.push('Recall', { batchId: batch.id }),
     },
-    ...batch.health.map((record) => ({
-      icon: EVENT_ICONS[record.kind],
-      label: t('lineage.recallRecord', { name: record.product ?? t(`common.eventType.${record.kind}`) }),
-      detail: format.day(record.start),
-      onPress: () => navigation.push('Recall', { healthId: record.id }),
-    })),
+    ...batch.health.map(recallOf),
   ];
   return (
     <Card flush>
