@@ -100,7 +100,8 @@ test('an entry is corrected, then deleted, and every version stays readable', as
   await app.seesFigure('Entered by', farm.session.user.email);
   await app.seesFigure('Note', '<b>Aerator</b> off');
 
-  await app.tap('Correct');
+  // On a slow phone both taps of a wet finger land before the form is drawn.
+  await app.button('Correct').evaluate((button: HTMLElement) => [button.click(), button.click()]);
   await app.fill({ 'Dead fish': '12', Reason: 'One zero too many' });
   await app.save();
   await app.seesFigure('Fish', '12');

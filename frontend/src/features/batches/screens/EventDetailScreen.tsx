@@ -8,7 +8,7 @@ import { useRecordRecall } from '@/features/lineage/useRecordRecall';
 import { useFormat } from '@/hooks/useFormat';
 import { useTitle } from '@/hooks/useTitle';
 import { FORM_OF_EVENT } from '@/navigation/forms';
-import type { Navigation, ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { useCan, useFarm } from '@/store/hooks';
 import { DeleteSheet } from '../components/event/DeleteSheet';
 import { EventNotices } from '../components/event/EventNotices';
@@ -22,14 +22,14 @@ import { useOutbox } from '../hooks/useUnsent';
 /** The batches that an entry names, the recall that starts from it, and those of the holds that it broke. */
 function useLinks(event: ShownEvent, codes: EventRecord['codes']): Action[] {
   const { t } = useTranslation();
-  const navigation = useNavigation<Navigation>();
+  const navigation = useNavigation();
   const { books, farm } = useFarm();
   const recallOf = useRecordRecall();
   const canRecall = useCan('manage_batches') && !event.deleted && !event.unsent;
   const links = batchesOf(event).flatMap((batchId): Action[] => {
     const batch = books[batchId]?.batch;
     const code = batch?.code ?? codes[batchId];
-    const onPress = (): void => navigation.push('BatchDetail', { batchId });
+    const onPress = (): void => navigation.navigate('BatchDetail', { batchId });
     return code && !batch?.removed
       ? [{ icon: 'fish-outline', label: t('events.event.openBatch', { code }), onPress }]
       : [];
@@ -57,7 +57,7 @@ function EventDetail({ event, record, onShow }: EventDetailProps): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const words = useEventWords();
-  const navigation = useNavigation<Navigation>();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { versions, codes, nameOf, isLocked } = record;
   const facts = useEventFacts(codes)(event);
@@ -74,7 +74,7 @@ function EventDetail({ event, record, onShow }: EventDetailProps): ReactElement 
 
   const correct = (): void => {
     onShow();
-    navigation.push(FORM_OF_EVENT[type], { batchId, eventId: id });
+    navigation.navigate(FORM_OF_EVENT[type], { batchId, eventId: id });
   };
 
   return (

@@ -19,7 +19,7 @@ export function useWayOut(): (failure: Failure, refused?: EventInput, keepsItsPl
         at: keepsItsPlace ? shiftInstant(refused.at, -1) : refused.at,
         ...(refused.type === 'harvest' && refused.payload.final && { count: String(refused.payload.count) }),
       };
-      return { label: t('entry.wayOut.recount'), onPress: () => navigation.push('RecountForm', params) };
+      return { label: t('entry.wayOut.recount'), onPress: () => navigation.navigate('RecountForm', params) };
     }
     if ((code !== 'breaks_later_event' && code !== 'harvest_hold') || !eventId || !batchId) return undefined;
     return { label: t(`entry.wayOut.${code}`), onPress: () => navigation.push('EventDetail', { batchId, eventId }) };

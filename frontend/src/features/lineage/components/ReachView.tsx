@@ -76,7 +76,7 @@ function Batches({ batches }: Pick<Reach, 'batches'>): ReactElement {
                 via_code ? t('lineage.recall.via', { day, code: via_code }) : t('lineage.since', { day }),
               ]}
               badge={hold && count_current > 0 && <HoldBadge hold={hold} />}
-              onPress={() => navigation.push('BatchDetail', { batchId: id })}
+              onPress={() => navigation.navigate('BatchDetail', { batchId: id })}
             />
           );
         }}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRows, Card, Loading, Screen, type Action } from '@/components';
 import { WithBook } from '@/features/batches/components/WithBook';
-import type { Navigation } from '@/navigation/routes';
 import { useCan } from '@/store/hooks';
 import { FamilyPicture } from '../picture/FamilyPicture';
 import { useFamilyQuery } from '../store/lineageApi';
@@ -34,19 +33,19 @@ function Origins({ batch, family }: { batch: Batch; family?: Family }): ReactEle
 function TraceActions({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
   const recallOf = useRecordRecall();
-  const navigation = useNavigation<Navigation>();
+  const navigation = useNavigation();
   const actions: Action[] = [
     {
       icon: 'qr-code-outline',
       label: t('screens.TraceCodes'),
       detail: t('lineage.qrHint'),
-      onPress: () => navigation.push('TraceCodes', { batchId: batch.id }),
+      onPress: () => navigation.navigate('TraceCodes', { batchId: batch.id }),
     },
     {
       icon: 'megaphone-outline',
       label: t('screens.Recall'),
       detail: t('lineage.recallHint'),
-      onPress: () => navigation.push('Recall', { batchId: batch.id }),
+      onPress: () => navigation.navigate('Recall', { batchId: batch.id }),
     },
     ...batch.health.map(recallOf),
   ];
