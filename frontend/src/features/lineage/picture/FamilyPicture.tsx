@@ -16,6 +16,8 @@ import { RowDrawing } from './RowDrawing';
 import { useCaptions, type Caption } from './useCaptions';
 
 const ROWS_AT_A_TIME = 100;
+/** More lanes than this are too close to follow on a phone, so the picture opens on the batch's own fish. */
+const MOST_CLEAR_LANES = 12;
 const SCOPES = ['family', 'kin'] as const;
 type Scope = (typeof SCOPES)[number];
 
@@ -29,7 +31,7 @@ interface PictureRowProps {
 }
 
 function PictureRow({ row, geometry, caption, when, onPress }: PictureRowProps): ReactElement {
-  const { codes, text, warning } = caption;
+  const { codes, shortCodes, text, warning } = caption;
   const label = [codes.join(' → '), when, text, warning?.text].filter(Boolean).join(', ');
   const content = (
     <>
@@ -39,7 +41,7 @@ function PictureRow({ row, geometry, caption, when, onPress }: PictureRowProps):
       <View className="min-h-[52px] py-2 pl-2 pr-4" style={{ marginLeft: geometry.width }}>
         <View className="flex-row flex-wrap items-baseline gap-x-1">
           {/* Each code is a text of its own, so that a line breaks between them and not at a hyphen. */}
-          {codes.map((code, n) => (
+          {shortCodes.map((code, n) => (
             <Text key={n} variant="label" tone={row.kinship === 'own' ? 'green' : 'ink'} className="shrink">
               {n ? `→ ${code}` : code}
             </Text>
@@ -74,12 +76,14 @@ export function FamilyPicture({ family, batchId }: { family: Family; batchId: st
   const [format, tz, now] = [useFormat(), useZone(), useNow()];
   const navigation = useNavigation<Navigation>();
   const captionOf = useCaptions(family);
-  const [scope, setScope] = useState<Scope>('family');
+  const [chosen, setChosen] = useState<Scope>();
   const [width, setWidth] = useState(0);
   const pictures = useMemo(() => {
     const seen = (kinOnly: boolean) => layOut(family, { batchId, kinOnly, now, tz });
     return { family: seen(false), kin: seen(true) };
   }, [family, batchId, now, tz]);
+  const isCrowded = pictures.family.lanes > Math.max(MOST_CLEAR_LANES, pictures.kin.lanes);
+  const scope = chosen ?? (isCrowded ? 'kin' : 'family');
   const { rows, lanes } = pictures[scope];
 
   const whenOf = ({ moment }: Row, index: number): string => {
@@ -101,7 +105,7 @@ export function FamilyPicture({ family, batchId }: { family: Family; batchId: st
             label={t('lineage.scope.label')}
             options={SCOPES.map((value) => ({ value, label: t(`lineage.scope.${value}`) }))}
             value={scope}
-            onChange={setScope}
+            onChange={setChosen}
           />
         )}
         <Legend rows={rows} />

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useLineageWords } from '../useLineageWords';
 import { batchesIn, type Moment } from './moments';
+import { shortCode } from './shortCodes';
 
 export interface Caption {
   /** The batch, after the one that its fish came from. */
   codes: string[];
+  /** The same as they are drawn. A stocking has its code whole. */
+  shortCodes: string[];
   text: string;
   /** A hold, or a harvest inside one. */
   warning?: { text: string; tone: 'warning' | 'error' };
@@ -18,6 +21,7 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
   const format = useFormat();
   const words = useLineageWords();
   const batches = new Map(family.batches.map((batch) => [batch.id, batch]));
+  const allCodes = family.batches.map((batch) => batch.code);
   const batchOf = (id: string): Relative => batches.get(id) as Relative;
 
   const textOf = (moment: Moment, batch: Relative): string => {
@@ -56,6 +60,7 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
   return (moment) => {
     const batch = batchOf(moment.batch_id);
     const codes = batchesIn(moment).map((id) => batchOf(id).code);
-    return { codes, text: textOf(moment, batch), warning: warningOf(moment, batch) };
+    const shortCodes = moment.kind === 'stocking' ? codes : codes.map((code) => shortCode(code, allCodes));
+    return { codes, shortCodes, text: textOf(moment, batch), warning: warningOf(moment, batch) };
   };
 }

@@ -1,6 +1,7 @@
 import { shiftDay, type Family, type Relative } from '@aquafarm/domain';
 import { geometryOf } from '../geometry';
 import { layOut, type Picture, type Row } from '../layout';
+import { shortCode } from '../shortCodes';
 
 const dayNumber = (day: number) => shiftDay('2026-01-01', day);
 const NOW = `${dayNumber(400)}T12:00:00.000Z`;
@@ -141,4 +142,9 @@ test('30 batches keep unbroken lanes, and leave a small phone room for their lab
     expect(gap).toBeGreaterThan(5);
     expect(Math.max(...[row.lane, ...lanesOf(row.above)].map(laneX))).toBeLessThan(exitX);
   });
+});
+
+test('a long code is drawn by its end, unless that would name two batches', () => {
+  const codes = ['TIL-02-1', 'TILAPIA-2026-SPRING-0127-1-2', 'NORTH-2026-SPRING-001', 'SOUTH-2026-SPRING-001'];
+  expect(codes.map((code) => shortCode(code, codes))).toEqual([codes[0], '…0127-1-2', codes[2], codes[3]]);
 });
