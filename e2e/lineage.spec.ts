@@ -43,7 +43,7 @@ test('a tap on the family picture opens that batch', async ({ app, farm, page })
   const { t2 } = await mixedFarm(farm);
   await app.open(farm, `batch-detail?batchId=${t2}&tab=traceability`);
   await expect(app.button(/^T1 → T2, .*200 fish mixed in/)).toBeVisible();
-  await expect(page.getByRole('group', { name: /^T2, .*120\skg harvested.*inside a hold/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^T2, .*120\skg harvested.*during a hold/ })).toBeVisible();
   await app.isAccessible();
 
   const split = app.button(/^T1 → T1-1, .*100 fish split to Pond\s3/);

@@ -1,4 +1,4 @@
-import type { BatchView, HealthRecord, Hold, Stocking } from '@aquafarm/domain';
+import type { BatchView, HealthRecord, Stocking } from '@aquafarm/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { useFarm } from '@/store/hooks';
@@ -9,7 +9,6 @@ interface LineageWords {
   record(record: HealthRecord): string;
   /** Empty for a record that holds the fish for no day. */
   release(record: HealthRecord): string;
-  hold(hold: Hold): string;
   stocking(stocking: Stocking, code?: string): string;
   whereabouts(batch: Pick<BatchView, 'count_current' | 'unit_id' | 'status'>): string;
 }
@@ -31,8 +30,6 @@ export function useLineageWords(): LineageWords {
       if (release === start) return '';
       return release ? t('lineage.heldUntil', { day: format.day(release) }) : t('lineage.heldOpen');
     },
-    hold: ({ allowed_on }) =>
-      allowed_on ? t('common.hold.badge', { day: format.day(allowed_on) }) : t('common.hold.badgeOpen'),
     stocking: ({ at, seed_lot }, code) =>
       [t('lineage.stockedAs', { code, day: format.dayOf(at) }), seed_lot && t('lineage.seedLot', { lot: seed_lot })]
         .filter(Boolean)

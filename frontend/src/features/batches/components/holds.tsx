@@ -5,12 +5,15 @@ import { Badge, Notice, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useFarm } from '@/store/hooks';
 
-export function HoldBadge({ hold }: { hold: Hold }): ReactElement {
+export function useHoldLabel(): (hold: Hold) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = hold.allowed_on
-    ? t('common.hold.badge', { day: format.day(hold.allowed_on) })
-    : t('common.hold.badgeOpen');
+  return ({ allowed_on }) =>
+    allowed_on ? t('common.hold.badge', { day: format.day(allowed_on) }) : t('common.hold.badgeOpen');
+}
+
+export function HoldBadge({ hold }: { hold: Hold }): ReactElement {
+  const label = useHoldLabel()(hold);
   return <Badge tone="warning" icon="hand-left" label={label} />;
 }
 

@@ -1,6 +1,7 @@
 import { breachesIn, foldText, sameText, viewBatch, type BatchStatus, type ListedBatch } from '@aquafarm/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { distinct } from '@/features/entry/suggestions';
 import { sortByName } from '@/hooks/useFarmLists';
 import { useNow } from '@/hooks/useNow';
 import { useFarm, useOnline } from '@/store/hooks';
@@ -35,10 +36,6 @@ function useSettled(text: string): string {
   return settled;
 }
 
-function distinctNames(names: string[]): string[] {
-  return sortByName([...new Map(names.map((name) => [foldText(name), name])).values()], (name) => name);
-}
-
 /** This device's batches, active ones by code and then the latest to end; behind them, the server's older ones. */
 export function useBatchList({ status, species, search }: BatchFilter): BatchList {
   const { farm, books, units } = useFarm();
@@ -71,7 +68,7 @@ export function useBatchList({ status, species, search }: BatchFilter): BatchLis
   return {
     batches: known.filter(fits),
     hiddenBreaches: onDevice.filter((batch) => batch.hold_breach && batch.status !== 'closed' && !fits(batch)),
-    species: distinctNames([...known.map((batch) => batch.species), ...(species ? [species] : [])]),
+    species: sortByName(distinct([...known.map((batch) => batch.species), species]), (name) => name),
     older: hasFailed ? 'failed' : isLoading ? 'loading' : hasNextPage ? 'more' : 'complete',
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
     retry: () => void refetch(),

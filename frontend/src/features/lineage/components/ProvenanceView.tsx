@@ -27,7 +27,7 @@ export function ProvenanceView({ recall }: { recall: Provenance }): ReactElement
         />
         <Fact label={t('lineage.recall.buyer')} value={harvest.buyer ?? t('lineage.recall.noBuyer')} />
       </Card>
-      {harvest.hold_breach && <Notice tone="error" title={t('lineage.breach')} />}
+      {harvest.hold_breach && <Notice tone="error" title={t('batches.breach.title')} />}
       <Card title={t('lineage.origins')}>
         {origins.map((origin) => (
           <ShareBar

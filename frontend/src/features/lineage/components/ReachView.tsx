@@ -2,9 +2,10 @@ import type { Reach, RecallSubject } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Empty, Fact, Figures, Notice, Text } from '@/components';
+import { Card, Empty, Fact, Figures, Notice, Text } from '@/components';
 import { EVENT_ICONS } from '@/constants/icons';
 import { HoldBadge } from '@/features/batches/components/holds';
+import { BreachBadge } from '@/features/batches/components/marks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Navigation } from '@/navigation/routes';
 import { useLineageWords } from '../useLineageWords';
@@ -45,7 +46,7 @@ function Harvests({ harvests }: Pick<Reach, 'harvests'>): ReactElement {
             title={format.dayOf(at)}
             figure={format.kg(total_kg)}
             lines={[buyer ?? t('lineage.recall.noBuyer'), `${code} · ${words.fish(count)}`]}
-            badge={hold_breach && <Badge tone="error" icon="warning" label={t('lineage.breach')} />}
+            badge={hold_breach && <BreachBadge />}
             onPress={() => navigation.push('Recall', { harvestId: event_id })}
           />
         )}

@@ -1,5 +1,6 @@
 import type { Family, Relative } from '@aquafarm/domain';
 import { useTranslation } from 'react-i18next';
+import { useHoldLabel } from '@/features/batches/components/holds';
 import { useFormat } from '@/hooks/useFormat';
 import { useLineageWords } from '../useLineageWords';
 import { batchesIn, type Moment } from './moments';
@@ -20,6 +21,7 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useLineageWords();
+  const holdLabel = useHoldLabel();
   const batches = new Map(family.batches.map((batch) => [batch.id, batch]));
   const allCodes = family.batches.map((batch) => batch.code);
   const batchOf = (id: string): Relative => batches.get(id) as Relative;
@@ -53,8 +55,9 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
   };
 
   const warningOf = (moment: Moment, { hold }: Relative): Caption['warning'] => {
-    if (moment.kind === 'harvest' && moment.harvest.hold_breach) return { text: t('lineage.breach'), tone: 'error' };
-    return moment.kind === 'today' && hold ? { text: words.hold(hold), tone: 'warning' } : undefined;
+    if (moment.kind === 'harvest' && moment.harvest.hold_breach)
+      return { text: t('batches.breach.title'), tone: 'error' };
+    return moment.kind === 'today' && hold ? { text: holdLabel(hold), tone: 'warning' } : undefined;
   };
 
   return (moment) => {
