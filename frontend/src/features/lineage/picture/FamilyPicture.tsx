@@ -31,7 +31,7 @@ interface PictureRowProps {
 }
 
 function PictureRow({ row, geometry, caption, when, onPress }: PictureRowProps): ReactElement {
-  const { codes, shortCodes, text, warning } = caption;
+  const { codes, text, warning } = caption;
   const label = [codes.join(' → '), when, text, warning?.text].filter(Boolean).join(', ');
   const content = (
     <>
@@ -41,7 +41,7 @@ function PictureRow({ row, geometry, caption, when, onPress }: PictureRowProps):
       <View className="min-h-[52px] py-2 pl-2 pr-4" style={{ marginLeft: geometry.width }}>
         <View className="flex-row flex-wrap items-baseline gap-x-1">
           {/* Each code is a text of its own, so that a line breaks between them and not at a hyphen. */}
-          {shortCodes.map((code, n) => (
+          {codes.map((code, n) => (
             <Text key={n} variant="label" tone={row.kinship === 'own' ? 'green' : 'ink'} className="shrink">
               {n ? `→ ${code}` : code}
             </Text>

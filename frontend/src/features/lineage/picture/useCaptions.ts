@@ -9,8 +9,6 @@ import { shortCode } from './shortCodes';
 export interface Caption {
   /** The batch, after the one that its fish came from. */
   codes: string[];
-  /** The same as they are drawn. A stocking has its code whole. */
-  shortCodes: string[];
   text: string;
   /** A hold, or a harvest inside one. */
   warning?: { text: string; tone: 'warning' | 'error' };
@@ -62,8 +60,8 @@ export function useCaptions(family: Family): (moment: Moment) => Caption {
 
   return (moment) => {
     const batch = batchOf(moment.batch_id);
-    const codes = batchesIn(moment).map((id) => batchOf(id).code);
-    const shortCodes = moment.kind === 'stocking' ? codes : codes.map((code) => shortCode(code, allCodes));
-    return { codes, shortCodes, text: textOf(moment, batch), warning: warningOf(moment, batch) };
+    const whole = batchesIn(moment).map((id) => batchOf(id).code);
+    const codes = moment.kind === 'stocking' ? whole : whole.map((code) => shortCode(code, allCodes));
+    return { codes, text: textOf(moment, batch), warning: warningOf(moment, batch) };
   };
 }
