@@ -65,9 +65,9 @@ export const en = {
     restocked: 'This unit has the same stocking already, on {{day}}. Saving records it a second time.',
     short_withdrawal: '{{product}} had a withdrawal period of {{usual}} last time, and now has {{days}}.',
     before_split:
-      'This starts before {{code}} was split off on {{day}}, and would hold {{code}} alone. If all the fish had it then, record it on the batch they came from.',
+      'This starts before {{code}} was split off on {{day}}, and will not reach the fish that stayed behind. If they had it too, record it on their batch: {{code}} then inherits it.',
     after_emptied:
-      '{{code}} has had no fish since {{day}}, so this would hold none. Record it on the batch that the fish are in.',
+      '{{code}} has had no fish since {{day}}, so this would hold none. Check the start, or record it on the batch that the fish are in.',
     moves_quarantined:
       '{{code}} is in quarantine. The quarantine follows the fish, and what they carry may spread to the other unit.',
     spreads_hold: '{{code}} is on hold. Once the fish are mixed, none of {{target}} may be harvested {{until}}.',
@@ -242,9 +242,9 @@ export const fr: typeof en = {
     restocked: 'Cette unité a déjà le même empoissonnement, le {{day}}. Il serait compté deux fois.',
     short_withdrawal: '{{product}} avait un délai d’attente de {{usual}} la dernière fois, contre {{days}} ici.',
     before_split:
-      'Cette fiche commence avant la création de {{code}}, le {{day}}, et ne bloquerait que {{code}}. Si tous les poissons étaient concernés, enregistrez-la sur leur lot d’origine.',
+      'Cette fiche commence avant la création de {{code}}, le {{day}}, et ne bloquera pas les poissons restés dans le lot d’origine. S’ils étaient concernés, enregistrez-la sur ce lot : {{code}} en héritera.',
     after_emptied:
-      '{{code}} est vide depuis le {{day}} : cette fiche ne bloquerait aucun poisson. Enregistrez-la sur le lot où ils se trouvent.',
+      '{{code}} est vide depuis le {{day}} : cette fiche ne bloquerait aucun poisson. Vérifiez le début, ou enregistrez-la sur le lot où ils se trouvent.',
     moves_quarantined:
       '{{code}} est en quarantaine. La quarantaine suit les poissons, et ce qu’ils portent peut gagner l’autre unité.',
     spreads_hold:
