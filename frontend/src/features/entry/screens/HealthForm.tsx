@@ -5,7 +5,6 @@ import {
   healthSchema,
   parse,
   releaseDayOf,
-  shortensHold,
   type Batch,
   type Day,
   type Payloads,
@@ -111,7 +110,7 @@ export function HealthForm(): ReactElement {
     if (!form.getValues('reason' as never)) form.setValue('reason' as never, t('entry.health.ended') as never);
   };
   const isOpen = original && !releaseDayOf(original.payload) && !end;
-  const needsAdmin = !useCan('administer') && original && valid && shortensHold(original.payload, valid);
+  const mayNotShorten = !useCan('administer') && original && releaseDayOf(original.payload) !== null;
 
   return (
     <BatchFrame
@@ -130,6 +129,7 @@ export function HealthForm(): ReactElement {
         )
       }
     >
+      {mayNotShorten && <Notice text={t('entry.health.onlyAdmin')} />}
       <PillField
         name="kind"
         label={t('entry.health.kind')}
@@ -156,7 +156,6 @@ export function HealthForm(): ReactElement {
         meaning="count"
         optional={isQuarantine}
       />
-      {needsAdmin && <Notice tone="warning" text={t('entry.health.needsAdmin')} />}
       {companions.length > 0 && (
         <Companions label={t(original ? 'entry.health.alsoCorrect' : 'entry.health.shared')} companions={companions} />
       )}
