@@ -5,11 +5,12 @@ import { colors, fonts, seriesColors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { roundScale } from './scale';
+import { roundScale, type Scale } from './scale';
 
 const Y_LABEL_WIDTH = 44;
 const EDGE = 10;
 const MOST_DOTS = 40;
+const DOT_RADIUS = 3;
 const MARK_SIZE = 16;
 
 export interface Series {
@@ -18,6 +19,8 @@ export interface Series {
   points: { x: number; y: number }[];
   color?: string;
   dashed?: boolean;
+  /** Nobody measured a limit, so it has no dots. */
+  isLimit?: boolean;
 }
 
 interface Mark {
@@ -44,21 +47,22 @@ const colorOf = (series: Series, n: number): string =>
   series.color ?? (seriesColors[n % seriesColors.length] as string);
 
 /** The library has no x axis: each point gives the gap to the next, behind an unseen point at the left edge. */
-function toDataSet(series: Series, n: number, toLeft: (x: number) => number, floor: number): DataSet {
-  const { points, dashed } = series;
+function toDataSet(series: Series, n: number, toLeft: (x: number) => number, scale: Scale): DataSet {
+  const { points, dashed, isLimit } = series;
   const lefts = [0, ...points.map(({ x }) => toLeft(x))];
+  const values = points.map(({ y }) => scale.stepsTo(y));
   const data = lefts.map((left, i) => ({
-    value: (points[Math.max(0, i - 1)]?.y ?? floor) - floor,
+    value: values[Math.max(0, i - 1)],
     // The drawing ends with the last gap, so without one the last dot is cut in half.
     spacing: (lefts[i + 1] ?? left + EDGE) - left,
-    hideDataPoint: i === 0 || points.length > MOST_DOTS,
+    hideDataPoint: i === 0 || isLimit || points.length > MOST_DOTS,
   }));
   const color = colorOf(series, n);
   return {
     data,
     color,
     dataPointsColor: color,
-    dataPointsRadius: 3,
+    dataPointsRadius: DOT_RADIUS,
     thickness: 2,
     startIndex: 1,
     strokeDashArray: dashed ? [5, 4] : undefined,
@@ -98,7 +102,7 @@ export function LineChart(props: LineChartProps): ReactElement {
   const plotWidth = width - Y_LABEL_WIDTH;
   const toLeft = (x: number): number =>
     EDGE + (plotWidth - 2 * EDGE) * (lastX > firstX ? (x - firstX) / (lastX - firstX) : 0.5);
-  const dataSet = series.map((line, n) => toDataSet(line, n, toLeft, y.min)).filter(({ data }) => data.length > 1);
+  const dataSet = series.map((line, n) => toDataSet(line, n, toLeft, y)).filter(({ data }) => data.length > 1);
   const xLabels = [...new Set([firstX, (firstX + lastX) / 2, lastX].map(formatX))];
 
   return (
@@ -121,7 +125,8 @@ export function LineChart(props: LineChartProps): ReactElement {
               initialSpacing={0}
               endSpacing={0}
               disableScroll
-              maxValue={y.max - y.min}
+              overflowBottom={DOT_RADIUS}
+              maxValue={y.ticks.length - 1}
               noOfSections={y.ticks.length - 1}
               yAxisLabelTexts={y.ticks.map((tick) => format.number(tick, 4))}
               yAxisLabelWidth={Y_LABEL_WIDTH}

@@ -1,7 +1,8 @@
 export interface Scale {
-  min: number;
-  max: number;
+  /** From the lowest up. */
   ticks: number[];
+  /** How many steps a value lies above the lowest tick. */
+  stepsTo(value: number): number;
 }
 
 /** About `sections` round steps that take in all the values. */
@@ -10,8 +11,10 @@ export function roundScale(values: number[], sections: number): Scale {
   const roughStep = (high - low || Math.abs(high) || 1) / sections;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
-  const first = Math.floor(low / step);
-  const last = Math.max(Math.ceil(high / step), first + 1);
+  // 146 steps of 0.1 are a hair over 14.6, and a point below the lowest tick makes the library shift every label.
+  const inSteps = (value: number): number => Number((value / step).toFixed(6));
+  const first = Math.floor(inSteps(low));
+  const last = Math.max(Math.ceil(inSteps(high)), first + 1);
   const ticks = Array.from({ length: last - first + 1 }, (_, n) => (first + n) * step);
-  return { min: first * step, max: last * step, ticks };
+  return { ticks, stepsTo: (value) => inSteps(value) - first };
 }

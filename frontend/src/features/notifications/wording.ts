@@ -16,7 +16,8 @@ function wordSubject({ kind, facts }: Subject, t: TFunction, format: Format): Wo
   switch (kind) {
     case 'water': {
       const { param, side } = facts;
-      const [value, limit] = [formatMeasure(format, param, facts.value), formatMeasure(format, param, facts.limit)];
+      const value = formatMeasure(format, param, facts.value, facts.limit);
+      const limit = formatMeasure(format, param, facts.limit);
       const title = t(`notifications.water.${side}`, { param: t(`water.param.${param}`), unit: facts.unit_name });
       return {
         title,

@@ -35,10 +35,10 @@ async function openWatchedFarm(status: 'granted' | 'denied') {
 
 test('with permission refused, an alert still gives a toast, a count and a row in the list', async () => {
   const probe = await openWatchedFarm('denied');
-  await probe.post({ do_mgl: 3.1 });
+  await probe.post({ do_mgl: 3.997 });
   expect(await screen.findByRole('button', { name: 'Oxygen too low in Pond 1' })).toBeOnTheScreen();
   await tap('Notifications, 1 unread');
-  expect(await screen.findByText('3.1 mg/L, below the minimum of 4 mg/L.')).toBeOnTheScreen();
+  expect(await screen.findByText('3.997 mg/L, below the minimum of 4 mg/L.')).toBeOnTheScreen();
   expect(await screen.findByText(/does not let AquaFarm notify you/)).toBeOnTheScreen();
   expect(shown()).toEqual([]);
   expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();

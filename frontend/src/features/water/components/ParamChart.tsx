@@ -59,7 +59,8 @@ export function ParamChart({ param, water }: { param: WaterParam; water: WaterSe
     const y = range[end];
     if (y === null) return [];
     const ends = [from, to].map((x) => ({ x, y }));
-    return [{ label: `${t(`water.${end}`)} ${show(y)}`, color: colors.error, dashed: true, points: ends }];
+    const label = `${t(`water.${end}`)} ${show(y)}`;
+    return [{ label, color: colors.error, dashed: true, isLimit: true, points: ends }];
   });
   const formatX = (ms: number): string => {
     const day = format.dayOf(toInstant(ms), axisPattern(to - from));
@@ -71,7 +72,7 @@ export function ParamChart({ param, water }: { param: WaterParam; water: WaterSe
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Heading className="shrink">{title}</Heading>
         <Text variant="heading" tone={breach ? 'error' : 'green'}>
-          {show(latest.y)}
+          {formatMeasure(format, param, latest.y, breach?.limit)}
         </Text>
       </View>
       <View className="-mt-2 gap-1">
