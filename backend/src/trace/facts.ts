@@ -52,6 +52,7 @@ async function gatherFacts(
     country,
     stocked_on: [...new Set(stockings.map(({ state }) => farmDay(state.stocked_at, tz)))].sort(),
     feeds: await feedsOf(db, upstream),
+    has_fish_left: batch.state.count > 0,
     ...harvestHistory(batch, harvests, now, tz),
   };
 }

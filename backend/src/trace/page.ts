@@ -37,7 +37,7 @@ function verdict({ harvests, health }: OriginFacts, language: Language): Content
   return health.length > 0 && html`<p class="notice completed">${words.allClear}</p>`;
 }
 
-function originList({ region, country, stocked_on, harvests }: OriginFacts, language: Language): Markup {
+function originList({ region, country, stocked_on, harvests, has_fish_left }: OriginFacts, language: Language): Markup {
   const words = WORDS[language];
   const fact = (label: string, values: Content[]): Content =>
     values.length > 0 &&
@@ -52,13 +52,16 @@ function originList({ region, country, stocked_on, harvests }: OriginFacts, lang
   ]);
   const place = region ? `${region}, ${country}` : country;
   const facts = [fact(words.region, [place]), fact(words.stocked, stockings), fact(words.harvested, harvestDays)];
-  return html`<dl>${facts}</dl>`;
+  const upTo = has_fish_left && harvests.at(-1)?.day;
+  return html`<dl>${facts}</dl>
+    ${upTo && html`<p class="aside">${words.onlyUpTo} ${time(upTo, language)}.</p>`}`;
 }
 
 function healthItem(record: PublicHealthRecord, language: Language): Markup {
   const { kind, product, start, end, release, status, from_harvest } = record;
   const words = WORDS[language];
-  const days = [time(start, language), end && end !== start && [' – ', time(end, language)]];
+  const until = release ? end && end !== start && time(end, language) : words.noEnd;
+  const days = [time(start, language), until && [' – ', until]];
   return html`<li>
     <h3>${words.kind[kind]}${product && ` · ${product}`}</h3>
     <p class="aside">${days}</p>

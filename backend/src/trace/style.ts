@@ -18,6 +18,7 @@ dt, footer, .aside { color: #64748b; font-size: 14px }
 time { white-space: nowrap }
 .notice { background: #f0f9ff; border-left: 4px solid #0ea5e9; border-radius: 8px; font-weight: 500; padding: 12px 16px }
 .completed { color: #047857; font-weight: 500 }
+.running { font-weight: 600 }
 .broken { color: #b91c1c; font-weight: 600 }
 .notice.completed { background: #ecfdf5; border-color: #059669 }
 .notice.broken { background: #fef2f2; border-color: #dc2626 }

@@ -30,6 +30,8 @@ export interface OriginFacts extends HarvestHistory {
   country: string;
   stocked_on: Day[];
   feeds: string[];
+  /** Some of the batch is still in the water, and the facts do not speak for it. */
+  has_fish_left: boolean;
 }
 
 function publicPart(

@@ -63,8 +63,9 @@ test('the page shows what the harvested fish lived through, and nothing from oth
   assertShows(
     await read(farm, child),
     [
-      `Farmed in Littoral, Cameroon Stocked ${dayAgo(90)} ${dayAgo(85)} Harvested ${dayAgo(10)} Health`,
-      `Florfenicol ${dayAgo(80)} – ${dayAgo(75)} Withdrawal completed before harvest Harvest allowed from ${dayAgo(70)}`,
+      `Farmed in Littoral, Cameroon Stocked ${dayAgo(90)} ${dayAgo(85)} Harvested ${dayAgo(10)} This page`,
+      `covers only the fish harvested up to ${dayAgo(10)}`,
+      `Florfenicol ${dayAgo(80)} – ${dayAgo(75)} Withdrawal completed before harvest End of its waiting period: ${dayAgo(70)}`,
       `Salt bath ${dayAgo(70)} Withdrawal completed`,
       'Feed Grower Starter From',
     ],
@@ -80,10 +81,10 @@ test('"withdrawal completed" is said only of a harvest that kept every hold', as
   const unharvested = [
     'Farmed in Cameroon',
     'No harvest of this batch',
-    'This hold has ended',
-    'This hold has not ended',
+    'Its waiting period has ended',
+    `Open ${dayAgo(3)} – no end recorded Its waiting period has not ended`,
   ];
-  assertShows(await read(farm, batch), unharvested, ['withdrawal completed']);
+  assertShows(await read(farm, batch), unharvested, ['withdrawal completed', 'allowed', 'covers only']);
 
   await farm.must('DELETE', `/events/${running}`);
   await harvest(farm, batch, 70);
@@ -91,7 +92,10 @@ test('"withdrawal completed" is said only of a harvest that kept every hold', as
   assertShows(await read(farm, batch), ['every withdrawal completed'], ['Applies only', 'No harvest']);
 
   await treat(farm, batch, 'Entered late', 15, 14);
-  const breach = [`Harvested ${dayAgo(70)} ${dayAgo(10)} (during a hold)`, 'Harvested before this hold had ended'];
+  const breach = [
+    `Harvested ${dayAgo(70)} ${dayAgo(10)} (during a waiting period)`,
+    'Harvested before its waiting period',
+  ];
   assertShows(
     await read(farm, batch),
     [...breach, `only to fish harvested from ${dayAgo(10)}`],
