@@ -31,7 +31,10 @@ export async function farmCover(db: Db, farmId: string, today: Day): Promise<Cov
   return stockCover(lots.map(lotOfRow), await feedTablesOf(db, farmId), batches.map(batchOfRow), today);
 }
 
-/** The batches that have fish now, had begun by the end of that farm day, and have no feeding on it. */
+/**
+ * The batches that have fish now, had begun by the end of that farm day, and have no feeding on it. Fish split off that
+ * day are left out: their morning feed stands in their parent's record.
+ */
 export async function unfedBatches(db: Db, farmId: string, day: Day, tz: string): Promise<Batch[]> {
   const [from, until] = spanOfDay(day, tz);
   const rows = await stockedBatches(db, farmId)
@@ -50,5 +53,5 @@ export async function unfedBatches(db: Db, farmId: string, day: Day, tz: string)
       ),
     )
     .execute();
-  return rows.map(batchOfRow);
+  return rows.map(batchOfRow).filter(({ state }) => state.totals.stocked > 0 || state.start.at < from);
 }

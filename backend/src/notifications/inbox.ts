@@ -1,6 +1,10 @@
 import {
+  DAY_MS,
   MAX_UNREAD_COUNT,
+  NEWEST_UNREAD,
+  URGENT_KINDS,
   notFound,
+  shiftInstant,
   type FarmNotification,
   type Instant,
   type Page,
@@ -13,7 +17,7 @@ import type { Db, Tables } from '../db/schema';
 import type { PageQuery } from '../http/input';
 import { readCursor, toPage } from '../http/paging';
 
-const NEWEST_UNREAD = 10;
+const URGENT_FOR_MS = 7 * DAY_MS;
 
 // A literal, because an engine picks a partial index only for the very words that define it.
 const isUnread = sql<boolean>`read = 0`;
@@ -52,10 +56,14 @@ export async function listNotifications(
   return toPage(await notificationsFrom(page), query.limit, ({ at, id }) => [at, id]);
 }
 
-export async function unreadOf({ db }: Context, user: User): Promise<Unread> {
+export async function unreadOf({ db, now }: Context, user: User): Promise<Unread> {
   const unread = inboxOf(db, user).where(isUnread);
   const { length: count } = await unread.select('id').limit(MAX_UNREAD_COUNT).execute();
-  return { count, items: count ? await notificationsFrom(unread.limit(NEWEST_UNREAD)) : [] };
+  const newest = count ? await notificationsFrom(unread.limit(NEWEST_UNREAD)) : [];
+  if (count <= NEWEST_UNREAD) return { count, items: newest };
+  const recent = unread.where('at', '>', shiftInstant(now(), -URGENT_FOR_MS));
+  const urgent = await notificationsFrom(recent.where('kind', 'in', URGENT_KINDS).limit(NEWEST_UNREAD));
+  return { count, items: [...newest, ...urgent.filter(({ id }) => !newest.some((item) => item.id === id))] };
 }
 
 // Marking changes nothing that is the farm's, so it takes no lock on it.

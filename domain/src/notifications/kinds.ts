@@ -29,6 +29,9 @@ export const AUDIENCE: Record<NotificationKind, readonly Profile[]> = {
   hold_breach: ['admin'],
 };
 
+/** Fish may die, or medicated fish be sold, before these are read. */
+export const URGENT_KINDS: readonly NotificationKind[] = ['water', 'harvest_refused', 'hold_breach'];
+
 /** What a notification is about. */
 export type Subject = {
   [Kind in NotificationKind]: { kind: Kind; ref_id: string; facts: NotificationFacts[Kind] };
@@ -47,10 +50,11 @@ export type FarmNotification = Subject & {
 
 /** Counting stops here, so that polling stays cheap for someone who never reads. */
 export const MAX_UNREAD_COUNT = 100;
+export const NEWEST_UNREAD = 10;
 
 /** The answer of `GET /notifications/unread`. */
 export interface Unread {
   count: number;
-  /** The newest few. */
+  /** The newest few, then the urgent ones of the last week that those would hide. */
   items: FarmNotification[];
 }

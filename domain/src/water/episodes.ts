@@ -24,13 +24,15 @@ export function isTooOldToAlert(at: Instant, now: Instant): boolean {
 export function followEpisode(before: Episode | undefined, seen: Sighting): { episode: Episode; alert: boolean } {
   const known = before ?? { ...seen, side: null, alerted_at: null };
   const isLate = seen.at < known.at;
+  // A probe at the surface cannot clear or outvote the low that a probe at the bottom sees: they would alert in turns.
+  const isOtherProbe = known.sensor_id && seen.sensor_id && known.sensor_id !== seen.sensor_id;
   if (!seen.side) {
-    // A probe at the surface cannot clear what the probe at the bottom sees: the two would alert in turns.
-    const isOtherProbe = known.sensor_id && seen.sensor_id && known.sensor_id !== seen.sensor_id;
     const ends = known.side && !isLate && !isOtherProbe;
     return { episode: ends ? { ...known, ...seen } : known, alert: false };
   }
   const isUntold = !known.alerted_at || Date.parse(seen.at) - Date.parse(known.alerted_at) >= REMIND_AFTER_MS;
+  if (isOtherProbe && !isUntold && known.side === 'low' && seen.side === 'high')
+    return { episode: known, alert: false };
   const alert = isUntold || (!isLate && seen.side !== known.side);
   return { episode: { ...(isLate ? known : seen), alerted_at: alert ? seen.at : known.alerted_at }, alert };
 }

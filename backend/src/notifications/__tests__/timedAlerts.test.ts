@@ -4,9 +4,10 @@ import { farmInstant } from '@aquafarm/domain';
 import { ago, dayAgo, type FarmCaller } from '../../../testing/client';
 import { serveForTests } from '../../../testing/server';
 import { addLot, addTable, moveInput } from '../../feed/__tests__/fixtures';
+import { addProbe } from '../../water/__tests__/probe';
 import { checkFarms, startAlertClock } from '../alertClock';
 
-const { newFarm, clock, contexts } = serveForTests();
+const { anonymous, newFarm, clock, contexts } = serveForTests();
 
 const TZ = 'America/Bogota';
 const DAYS = Array.from({ length: 9 }, (_, n) => dayAgo(-n - 1));
@@ -28,11 +29,12 @@ async function told(farm: FarmCaller, kind: string) {
 
 beforeEach(() => void setClock(0, '07:00'));
 
-test('a batch not fed by 18:00 farm time is told once, to Feeders too', async () => {
+test('a batch not fed by 18:00 farm time is told once, to Feeders too, but not fish split off that day', async () => {
   const farm = await newFarm({ tz: TZ });
   const feeder = await farm.join('feeder');
   const [fed, unfed] = [await farm.stock(ago(9), 1000, 5), await farm.stock(ago(9), 1000, 5, { code: 'HUNGRY' })];
   await farm.enter(fed, 'feeding', on(0, '06:30'), { feed_lot_id: await addLot(farm, 50), kg: 1 }, { confirm: true });
+  await farm.split(fed, on(0, '06:45'), 400);
   await checkAt(0, '17:55');
   assert.deepEqual(await told(feeder, 'missed_feeding'), []);
   await checkAt(0, '18:01');
@@ -42,6 +44,18 @@ test('a batch not fed by 18:00 farm time is told once, to Feeders too', async ()
     (await told(feeder, 'missed_feeding')).map(({ ref_id, facts }) => [ref_id, facts]),
     [[unfed, { batch_code: 'HUNGRY', unit_name: 'Pond 2', day: DAYS[0] }]],
   );
+});
+
+test('an evening of missed feedings does not bury an oxygen alert', async () => {
+  const farm = await (await anonymous.signUp()).newFarm({ tz: TZ });
+  const probe = await addProbe(farm);
+  for (let n = 0; n < 12; n++) await farm.stock(ago(9), 1000, 5, { unit_id: probe.unit_id });
+  await farm.post('/alert-rules', { farm_id: farm.id, param: 'do_mgl', min: 4 });
+  setClock(0, '17:55');
+  await probe.post({ do_mgl: 2 });
+  await checkAt(0, '18:01');
+  const { count, items } = await farm.get('/notifications/unread');
+  assert.deepEqual([count, items.map(({ kind }: any) => kind)], [13, [...Array(10).fill('missed_feeding'), 'water']]);
 });
 
 test('a server that was down catches up as soon as it starts', async () => {

@@ -56,6 +56,12 @@ test('two probes that disagree do not alert in turns', () => {
   assert.deepEqual(alertsOf(...turns, ['01:03', 7, 'bottom'], ['01:04', 3, 'top']), ['01:00', '01:04']);
 });
 
+test('nor do a probe that reads too low and one that reads too high, and the low is always told', () => {
+  const turns = [0, 1, 2, 3, 4].map((n): Seen => (n % 2 ? [`01:0${n}`, 3, 'bottom'] : [`01:0${n}`, 13, 'top']));
+  assert.deepEqual(alertsOf(...turns), ['01:00', '01:01']);
+  assert.deepEqual(alertsOf(...turns, ['07:01', 13, 'top']), ['01:00', '01:01', '07:01']);
+});
+
 test('several rules on a parameter give the tightest range, and a limit of 0 counts', () => {
   const rule = (param: string, min: number | null, max: number | null, active = true) =>
     ({ param, min, max, active }) as AlertRule;
