@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { sensorStatus, type Instant, type Page, type Sensor, type SensorInput, type User } from '@aquafarm/domain';
-import { hashSecret, randomToken } from '../accounts/secrets';
+import { hashSecret } from '../accounts/secrets';
 import type { Context } from '../context';
 import { accessToFarm, accessToRow } from '../farms/access';
 import { lockFarm } from '../farms/farmWrite';
@@ -31,7 +31,8 @@ export async function createSensor(
   input: SensorInput,
 ): Promise<Sensor & { key: string }> {
   const { farmId } = await accessToRow(context.db, user, 'units', input.unit_id, 'administer');
-  const key = `afs_${randomToken(24)}`;
+  // It is often typed into a device by hand, and hex has no look-alikes such as I and l.
+  const key = `afs_${randomBytes(16).toString('hex')}`;
   return lockFarm(context, farmId, async (write) => {
     await requireLiveUnit(write, input.unit_id);
     const identity = { id: randomUUID(), farm_id: farmId, key_hash: hashSecret(key), created_at: write.now };

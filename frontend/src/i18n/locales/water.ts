@@ -48,7 +48,7 @@ export const en = {
   keyOnce: 'This key is shown only once',
   keyOnceHint: 'Put it in the sensor now. If it is lost, revoke the sensor and add it again.',
   key: 'Key',
-  example: 'Try it',
+  example: 'What the sensor must send',
   shareKey: 'Share the key',
   copied: 'The key is copied',
 
@@ -121,7 +121,7 @@ export const fr: typeof en = {
   keyOnce: 'Cette clé ne s’affiche qu’une fois',
   keyOnceHint: 'Placez-la maintenant dans le capteur. En cas de perte, révoquez le capteur et ajoutez-le de nouveau.',
   key: 'Clé',
-  example: 'Pour l’essayer',
+  example: 'Ce que le capteur doit envoyer',
   shareKey: 'Partager la clé',
   copied: 'Clé copiée',
 
