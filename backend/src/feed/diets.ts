@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   byWeight,
+  coversFor,
   farmDay,
   foldText,
   growthWindowOpens,
@@ -10,7 +11,6 @@ import {
   problem,
   projectDays,
   recentGrowth,
-  sameText,
   tableFor,
   type FeedTable,
   type FeedTableInput,
@@ -96,10 +96,8 @@ export function projectBatch(context: Context, user: User, id: string, days: num
     const today = farmDay(context.now(), tz);
     const growth = recentGrowth(await stateAt(db, batch, growthWindowOpens(state, tz), tz), state, tz);
     const items = projectDays(await feedTablesOf(db, farmId), state, growth, today, isStocked(batch) ? days : 0);
-    const covers = (await farmCover(db, farmId, today)).filter((cover) =>
-      items.some(({ product }) => sameText(product ?? '', cover.product)),
-    );
-    const first = covers.find((cover) => sameText(cover.product, items[0]?.product ?? ''));
+    const covers = coversFor(items, await farmCover(db, farmId, today));
+    const first = items[0]?.product ? covers[0] : undefined;
     return { items, growth, cover_days: first?.cover_days ?? null, covers };
   });
 }

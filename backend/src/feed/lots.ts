@@ -62,7 +62,13 @@ export async function listMoves(
   { feed_lot_id, cursor, limit }: PageQuery & { feed_lot_id: string },
 ): Promise<Page<StockMove>> {
   await accessToRow(db, user, 'feed_lots', feed_lot_id, 'see_records');
-  let query = db.selectFrom('stock_moves').selectAll().where('feed_lot_id', '=', feed_lot_id);
+  let query = db
+    .selectFrom('stock_moves')
+    .selectAll()
+    .select((row) =>
+      row.selectFrom('events').select('events.at').whereRef('events.id', '=', 'stock_moves.event_id').as('fed_at'),
+    )
+    .where('feed_lot_id', '=', feed_lot_id);
   const after = readCursor(cursor, [0, 0]);
   if (after) {
     const [rev, grams] = after;
@@ -78,5 +84,10 @@ export async function listMoves(
     db,
     items.flatMap((row) => row.batch_id ?? []),
   );
-  return { items: items.map((row) => ({ ...moveOfRow(row), batch_code: codes[row.batch_id ?? ''] })), next };
+  const moves = items.map((row) => ({
+    ...moveOfRow(row),
+    batch_code: codes[row.batch_id ?? ''],
+    fed_at: row.fed_at ?? undefined,
+  }));
+  return { items: moves, next };
 }

@@ -1,5 +1,6 @@
 import { endOfFarmDay, farmDay, shiftDay, type Day, type Instant } from '../days';
 import { growthRates, type GrowthRates } from '../indices';
+import { foldText, sameText } from '../input/text';
 import type { BatchState } from '../ledger/batch';
 import type { Cover } from './cover';
 import { rationOf, type FeedTable } from './tables';
@@ -30,7 +31,7 @@ export interface Projection {
   growth: Growth;
   /** Of the first day's product. */
   cover_days: number | null;
-  /** Of each product in `items` that has a lot or is eaten today. */
+  /** Of each product in `items`, in the order in which the fish need them. */
   covers: Cover[];
 }
 
@@ -59,4 +60,13 @@ export function projectDays(
     const ration = rationOf(tables, { ...state, avg_weight_g });
     return { date: shiftDay(firstDay, n), avg_weight_g, kg: null, product: null, rate_pct: null, ...ration };
   });
+}
+
+/** The cover of each product that these days need. One that the farm has yet to buy has 0 kg. */
+export function coversFor(days: ProjectedDay[], farmCovers: Cover[]): Cover[] {
+  const products = new Map(days.flatMap(({ product }) => (product ? [[foldText(product), product] as const] : [])));
+  const none = { kg_on_hand: 0, daily_kg: 0, cover_days: null, low: false };
+  return [...products.values()].map(
+    (product) => farmCovers.find((cover) => sameText(cover.product, product)) ?? { product, ...none },
+  );
 }

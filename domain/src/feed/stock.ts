@@ -51,8 +51,9 @@ export interface StockMove {
   reason: string | null;
   event_id: string | null;
   batch_id: string | null;
-  /** In lists only. */
+  /** In lists only: a feeding's batch, and when the fish got it. */
   batch_code?: string;
+  fed_at?: Instant;
   user_id: string;
   /** When it was entered, which is when the stock changed. */
   at: Instant;

@@ -42,12 +42,13 @@ test('the projection grows at the rate of the last 14 days weighed, through the 
   assertRefused(await farm.call('GET', `/batches/${batch}/projection?days=91`), 400, 'invalid');
 });
 
-test('cover counts every batch that eats the product, and no expired lot', async () => {
+test('cover counts every batch that eats the product, no expired lot, and feed that is yet to be bought', async () => {
   const farm = await newFarm();
   await addTable(farm);
   const batch = await farm.stock(ago(3), 10_000, 5);
   await farm.stock(ago(3), 6000, 5, { species: 'tilapia' });
   await farm.stock(ago(3), 6000, 50);
+  await addTable(farm, [STARTER, { ...GROWER, product: 'Finisher' }], 'Trout');
   await addLot(farm, 20);
   await addLot(farm, 4, { product: 'STARTER' });
   await addLot(farm, 500, { expiry: dayAgo(1) });
@@ -55,6 +56,8 @@ test('cover counts every batch that eats the product, and no expired lot', async
   assert.equal(cover_days, 6);
   assert.deepEqual(covers, [{ product: 'Starter', kg_on_hand: 24, daily_kg: 4, cover_days: 6, low: true }]);
   assert.deepEqual(growth, { sgr_pct_day: 1, weighings: null });
+  const later = (await farm.get(`/batches/${await farm.stock(ago(3), 10, 9, { species: 'Trout' })}/projection`)).covers;
+  assert.deepEqual(later[1], { product: 'Finisher', kg_on_hand: 0, daily_kg: 0, cover_days: null, low: false });
 });
 
 test('an emptied batch needs no feed', async () => {

@@ -30,6 +30,8 @@ test('a feeding over the stock is refused, and can be sent again after a receipt
   assert.equal((await farm.call('POST', '/events', body)).status, 201);
   assert.equal((await farm.call('POST', '/events', body)).status, 200);
   assert.equal(await onHand(farm, lot), 0);
+  const [fed, received] = await farm.all(`/stock-moves?feed_lot_id=${lot}`);
+  assert.deepEqual([fed.fed_at, received.fed_at], [ago(1), undefined]);
 });
 
 test('people who feed from one lot at once never take more than it holds', async () => {

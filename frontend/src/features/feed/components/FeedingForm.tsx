@@ -10,6 +10,7 @@ import {
   lotToUse,
   rationAt,
   recordId,
+  sameText,
   spanOfDay,
   toGrams,
   type Book,
@@ -18,7 +19,7 @@ import {
   type Ration,
 } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +30,7 @@ import { useEntrySaver } from '@/hooks/useEntrySaver';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/services/clock';
 import { useFarm } from '@/store/hooks';
+import { exactKg } from '../exactKg';
 import { useFeedTables, useLots } from '../hooks/useFeed';
 import { DayTotal, RationFigures } from './rationCards';
 
@@ -53,19 +55,46 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
     return { day, ration: rationAt(tables, book, at, farm.tz), fed_g: gramsOf(others) };
   };
 
-  const [defaults] = useState(() => {
-    if (start) return { note: '', ...start.payload, at: start.at, reason: draft.reason ?? '' };
-    const at = now();
+  const suggestAt = (at: Instant): { feed_lot_id: string | null; kg: number | null } => {
     const { day, ration, fed_g } = dayAt(at);
     const lastLot = feed_lots[asFeeding(book.lines.findLast(asFeeding))?.payload.feed_lot_id ?? ''];
     const lot = lotToUse(lots, ration?.product ?? lastLot?.product, day);
-    return { feed_lot_id: lot?.id ?? null, kg: (ration && kgLeft(ration, fed_g)) || null, at, note: '', reason: '' };
+    return { feed_lot_id: lot?.id ?? null, kg: (ration && kgLeft(ration, fed_g)) || null };
+  };
+
+  const [defaults] = useState(() => {
+    if (start) return { note: '', ...start.payload, at: start.at, reason: draft.reason ?? '' };
+    const at = now();
+    return { ...suggestAt(at), at, note: '', reason: '' };
   });
   const form = useSchemaForm(formSchema, defaults);
+  const { touchedFields } = form.formState;
   const [feedLotId, kg, at] = useWatch({ control: form.control, name: ['feed_lot_id', 'kg', 'at'] });
-  const { day, ration, fed_g } = dayAt(moment.isValidSync(at) ? at : defaults.at);
+  const shownAt = moment.isValidSync(at) ? at : defaults.at;
+  const [{ day, ration, fed_g }, suggested] = [dayAt(shownAt), suggestAt(shownAt)];
   const lot = feed_lots[feedLotId ?? ''];
   const offered = lots.filter((other) => other === lot || other.kg_on_hand > 0 || !isExpired(other, day));
+
+  // A feeding entered late starts from its own day's ration. What the user chose stays.
+  const followDay = (): void => {
+    const moved = form.getValues('at');
+    if (start || !moment.isValidSync(moved)) return;
+    const next = suggestAt(moved);
+    if (kg === suggested.kg && !touchedFields.kg) form.setValue('kg', next.kg);
+    if (feedLotId === suggested.feed_lot_id) form.setValue('feed_lot_id', next.feed_lot_id);
+  };
+
+  // The missing feed was received while this form waited.
+  useEffect(() => {
+    if (!feedLotId && suggested.feed_lot_id)
+      form.setValue('feed_lot_id', suggested.feed_lot_id, { shouldValidate: true });
+  }, [form, feedLotId, suggested.feed_lot_id]);
+
+  // Once this feeding is queued or on record, the lot's kg no longer include it.
+  const isDrawn = Boolean(start) || book.lines.some(({ id }) => id === recordId(blank));
+  const hasNextLot =
+    lot && lots.some((other) => other !== lot && other.kg_on_hand > 0 && sameText(other.product, lot.product));
+  const lastKg = hasNextLot && !isDrawn && lot.kg_on_hand < (kg ?? 0) ? lot.kg_on_hand : 0;
 
   const receive: WayOut = {
     label: t('feed.stock.receiveStock'),
@@ -103,17 +132,34 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
         label={t('screens.FeedLot')}
         options={offered.map(({ id, product, kg_on_hand, expiry }) => ({
           value: id,
-          label: [product, format.kg(kg_on_hand), format.day(expiry)].join(' · '),
+          label: [product, exactKg(format, kg_on_hand), format.day(expiry)].join(' · '),
         }))}
-        hint={lot && t('feed.feeding.lotHint', { mm: format.number(lot.pellet_mm, 2), day: format.day(lot.expiry) })}
+        hint={
+          lot &&
+          t('feed.feeding.lotHint', {
+            kg: exactKg(format, lot.kg_on_hand),
+            mm: format.number(lot.pellet_mm, 2),
+            day: format.day(lot.expiry),
+          })
+        }
       />
       {lot && isExpired(lot, day) && (
         <Notice tone="warning" text={t('refusals.lotExpired', { day: format.day(lot.expiry) })} />
       )}
-      {!lot && ration && !lotToUse(lots, ration.product, day) && (
+      {lastKg > 0 && (
+        <Notice
+          tone="warning"
+          text={t('feed.feeding.lotRunsOut')}
+          action={{
+            label: t('feed.feeding.takeLast', { kg: exactKg(format, lastKg) }),
+            onPress: () => form.setValue('kg', lastKg),
+          }}
+        />
+      )}
+      {!lot && ration && !suggested.feed_lot_id && (
         <Notice tone="warning" text={t('feed.feeding.noLot', { product: ration.product })} action={receive} />
       )}
-      <MomentField name="at" />
+      <MomentField name="at" onDayChange={followDay} />
       <TextField name="note" label={t('common.note')} optional />
       {original && <TextField name="reason" label={t('feed.feeding.reason')} optional />}
     </FormScreen>

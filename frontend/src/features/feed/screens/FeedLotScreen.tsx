@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useCan, useFarm } from '@/store/hooks';
 import { LotCard } from '../components/LotCard';
 import { NoSuchLot } from '../components/NoSuchLot';
+import { exactKg } from '../exactKg';
 import { useToday } from '../hooks/useFeed';
 import { useStockMovesInfiniteQuery } from '../store/feedApi';
 
@@ -15,13 +16,15 @@ function MoveRow({ move }: { move: StockMove }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { people } = useFarm();
-  const { kind, kg, kg_after, reason, batch_code, at, user_id } = move;
+  const { kind, kg, kg_after, reason, batch_code, fed_at, at, user_id } = move;
+  const fedOn = format.dayOf(fed_at ?? at);
   return (
     <View accessible className="flex-row gap-3 border-b border-line pb-3">
       <View className="flex-1">
         <Text variant="strong">
           {t(`feed.move.${kind === 'feeding' && kg > 0 ? 'returned' : kind}`, { code: batch_code })}
         </Text>
+        {fedOn !== format.dayOf(at) && <Text variant="small">{t('feed.move.fedOn', { day: fedOn })}</Text>}
         {reason ? <Text variant="small">{reason}</Text> : null}
         <Text variant="caption" tone="muted">
           {[format.moment(at), people[user_id]].filter(Boolean).join(' · ')}
@@ -29,10 +32,10 @@ function MoveRow({ move }: { move: StockMove }): ReactElement {
       </View>
       <View className="items-end">
         <Text variant="strong" tone={kg > 0 ? 'green' : 'ink'}>
-          {`${kg > 0 ? '+' : '−'}${format.kg(Math.abs(kg))}`}
+          {`${kg > 0 ? '+' : '−'}${exactKg(format, Math.abs(kg))}`}
         </Text>
         <Text variant="caption" tone="muted">
-          {t('feed.move.balance', { kg: format.kg(kg_after) })}
+          {t('feed.move.balance', { kg: exactKg(format, kg_after) })}
         </Text>
       </View>
     </View>

@@ -9,13 +9,13 @@ import {
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconButton, Text, useConfirm } from '@/components';
+import { Button, Card, IconButton, Notice, Text, useConfirm } from '@/components';
 import { FormScreen, NumberField, Pair, TextField, useSchemaForm, type Draft } from '@/components/forms';
 import { useDevice } from '@/features/sync/components/DeviceProvider';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/services/toast';
-import { useFarm } from '@/store/hooks';
+import { useFarm, useOnline } from '@/store/hooks';
 import { GapNotices } from '../components/GapNotices';
 import { useFeedTables, useProducts, useSpeciesWithNoTable } from '../hooks/useFeed';
 import { useDeleteFeedTableMutation, useSaveFeedTableMutation } from '../store/feedApi';
@@ -59,7 +59,7 @@ export function FeedTableFormScreen({ route, navigation }: ScreenProps<'FeedTabl
   const { farm } = useFarm();
   const [tables, device, confirm, attempt] = [useFeedTables(), useDevice(), useConfirm(), useAttempt()];
   const table = tables.find(({ id }) => id === route.params?.tableId);
-  const lacking = useSpeciesWithNoTable();
+  const [lacking, isOnline] = [useSpeciesWithNoTable(), useOnline()];
   const [saveTable] = useSaveFeedTableMutation();
   const [deleteTable] = useDeleteFeedTableMutation();
   const form = useSchemaForm(feedTableSchema, table ?? { species: lacking[0] ?? '', rows: [rowAfter()] });
@@ -83,6 +83,7 @@ export function FeedTableFormScreen({ route, navigation }: ScreenProps<'FeedTabl
 
   return (
     <FormScreen form={form} save={save}>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" text={t('feed.tables.needsSignal')} />}
       <TextField name="species" label={t('feed.tables.species')} autoCapitalize="words" suggestions={lacking} />
       <Text variant="small" tone="muted">
         {t('feed.tables.bounds')}

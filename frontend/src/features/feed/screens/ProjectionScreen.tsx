@@ -10,6 +10,8 @@ import { useFormat } from '@/hooks/useFormat';
 import type { ScreenProps } from '@/navigation/routes';
 import { BatchSelect } from '../components/BatchSelect';
 import { CoverCard } from '../components/CoverCard';
+import { NoBand } from '../components/NoBand';
+import { NothingStocked } from '../components/NothingStocked';
 import { TableRow } from '../components/TableRow';
 import { useProjectionQuery } from '../store/feedApi';
 
@@ -29,12 +31,13 @@ function GrowthNote({ growth }: { growth: Growth }): ReactElement {
   );
 }
 
-function ProjectedDays({ projection: { items, growth, covers } }: { projection: Projection }): ReactElement {
+function ProjectedDays({ projection, species }: { projection: Projection; species: string }): ReactElement {
+  const { items, growth, covers } = projection;
   const { t } = useTranslation();
   const format = useFormat();
   if (!items.length) return <Empty icon="fish-outline" title={t('feed.noFish')} />;
   const unfed = items.filter(({ kg }) => kg === null);
-  if (unfed.length === items.length) return <Notice tone="warning" text={t('feed.noBand')} />;
+  if (unfed.length === items.length) return <NoBand species={species} />;
 
   const total = items.reduce((sum, { kg }) => sum + (kg ?? 0), 0);
   const [gap] = unfed;
@@ -82,7 +85,8 @@ export function ProjectionScreen({ route }: ScreenProps<'Projection'>): ReactEle
   const [days, setDays] = useState('14');
   const batchId = chosenId ?? batches[0]?.id;
   const query = useProjectionQuery(batchId ? { batchId, days: Number(days) } : skipToken);
-  if (!batchId) return <Empty icon="fish-outline" title={t('feed.noFish')} hint={t('feed.today.noFishHint')} />;
+  const species = batches.find(({ id }) => id === batchId)?.state.species ?? '';
+  if (!batchId) return <NothingStocked />;
   return (
     <Screen>
       <BatchSelect batches={batches} value={batchId} onChange={choose} />
@@ -95,7 +99,7 @@ export function ProjectionScreen({ route }: ScreenProps<'Projection'>): ReactEle
           onChange={setDays}
         />
       </Field>
-      <QueryView query={query}>{(projection) => <ProjectedDays projection={projection} />}</QueryView>
+      <QueryView query={query}>{(projection) => <ProjectedDays projection={projection} species={species} />}</QueryView>
     </Screen>
   );
 }

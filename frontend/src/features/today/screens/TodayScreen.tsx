@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, ListScreen, Notice, Pills } from '@/components';
 import { Input } from '@/components/forms';
+import { NothingStocked } from '@/features/feed/components/NothingStocked';
 import { useFeedTables } from '@/features/feed/hooks/useFeed';
 import { OpenAlerts } from '@/features/notifications/components/OpenAlerts';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
@@ -11,7 +12,6 @@ import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCan } from '@/store/hooks';
 import { DaySummary } from '../components/DaySummary';
-import { NothingStocked } from '../components/NothingStocked';
 import { StopCard } from '../components/StopCard';
 import { useFeedRound } from '../useFeedRound';
 
