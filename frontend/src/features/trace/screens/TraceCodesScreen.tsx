@@ -25,6 +25,11 @@ function Codes({ batch }: { batch: Batch }): ReactElement {
   const create = async (): Promise<void> => {
     if (await attempt(() => createCode(batch.id).unwrap())) await query.refetch();
   };
+  // A code can be revoked but never removed, so a stray tap must not make one.
+  const createAnother = async (): Promise<void> => {
+    const question = { title: t('trace.anotherTitle'), body: t('trace.anotherBody'), yes: t('trace.generate') };
+    if (await confirm(question)) await create();
+  };
   const revoke = async ({ id }: TraceCode): Promise<void> => {
     const question = {
       title: t('trace.revokeTitle'),
@@ -47,8 +52,8 @@ function Codes({ batch }: { batch: Batch }): ReactElement {
           kind={live.length ? 'outline' : 'primary'}
           icon="add"
           label={t(live.length ? 'trace.another' : 'trace.generate')}
-          busy={isLoading}
-          onPress={create}
+          busy={isLoading || query.isFetching}
+          onPress={live.length ? createAnother : create}
         />
       </>
     );
