@@ -58,6 +58,24 @@ test('moves drop out of survival, also when the parent ended before the period',
   assertFigures(recent.totals, { survival_pct: 85 });
 });
 
+test('a graded split and a merge inside the period add nothing to the farm’s gain', async () => {
+  const farm = await newFarm();
+  const [parent, other] = [await farm.stock(ago(60), 1000, 50), await farm.stock(ago(60), 500, 80)];
+  await feedFromNewLot(farm, parent, ago(31), 70);
+  await weigh(farm, parent, ago(30), 100);
+  const child = await farm.split(parent, ago(25), 400, { avg_weight_g: 130 });
+  await feedFromNewLot(farm, child, ago(22), 90);
+  await farm.enter(child, 'mortality', ago(21), { count: 100 });
+  await farm.enter(child, 'transfer', ago(20), { mode: 'merge', target_batch_id: other });
+  await weigh(farm, parent, ago(10), 110);
+  await weigh(farm, other, ago(10), 150);
+  await weigh(farm, other, ago(9), 170);
+
+  // From 100 + 40 kg to 66 + 120 kg, and 13 kg died.
+  const expected = { gain_kg: 59, feed_kg: 90, fcr: 90 / 59, economic_fcr: 90 / 46, survival_pct: 1400 / 15 };
+  assertFigures((await report(farm, 30, 10)).totals, expected);
+});
+
 test('a period leaves out deleted, closed and future batches, but no feed', async () => {
   const farm = await newFarm();
   const [deleted, closed, ended] = [
