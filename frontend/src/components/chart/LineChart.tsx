@@ -10,7 +10,6 @@ import { roundScale, type Scale } from './scale';
 const Y_LABEL_WIDTH = 44;
 const EDGE = 10;
 const MOST_DOTS = 40;
-const DOT_RADIUS = 3;
 const MARK_SIZE = 16;
 
 export interface Series {
@@ -62,7 +61,7 @@ function toDataSet(series: Series, n: number, toLeft: (x: number) => number, sca
     data,
     color,
     dataPointsColor: color,
-    dataPointsRadius: DOT_RADIUS,
+    dataPointsRadius: 3,
     thickness: 2,
     startIndex: 1,
     strokeDashArray: dashed ? [5, 4] : undefined,
@@ -125,7 +124,6 @@ export function LineChart(props: LineChartProps): ReactElement {
               initialSpacing={0}
               endSpacing={0}
               disableScroll
-              overflowBottom={DOT_RADIUS}
               maxValue={y.ticks.length - 1}
               noOfSections={y.ticks.length - 1}
               yAxisLabelTexts={y.ticks.map((tick) => format.number(tick, 4))}

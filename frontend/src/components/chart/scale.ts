@@ -13,7 +13,8 @@ export function roundScale(values: number[], sections: number): Scale {
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
   // 146 steps of 0.1 are a hair over 14.6, and a point below the lowest tick makes the library shift every label.
   const inSteps = (value: number): number => Number((value / step).toFixed(6));
-  const first = Math.floor(inSteps(low));
+  // A dot on the lowest tick is cut in half, so only a zero stands there.
+  const first = low === 0 ? 0 : Math.ceil(inSteps(low)) - 1;
   const last = Math.max(Math.ceil(inSteps(high)), first + 1);
   const ticks = Array.from({ length: last - first + 1 }, (_, n) => (first + n) * step);
   return { ticks, stepsTo: (value) => inSteps(value) - first };

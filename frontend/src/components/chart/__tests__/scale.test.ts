@@ -1,9 +1,10 @@
 import { roundScale } from '../scale';
 
-test('14.6 to 15 runs from the lowest tick to the highest', () => {
+test('a round value stands exactly on its own tick', () => {
   const { ticks, stepsTo } = roundScale([14.6, 15], 5);
-  expect(ticks.map((tick) => tick.toFixed(1))).toEqual(['14.6', '14.7', '14.8', '14.9', '15.0']);
-  expect([14.6, 14.9, 15].map(stepsTo)).toEqual([0, 3, 4]);
+  expect(ticks.map((tick) => tick.toFixed(1))).toEqual(['14.5', '14.6', '14.7', '14.8', '14.9', '15.0']);
+  expect([14.6, 14.9, 15].map(stepsTo)).toEqual([1, 4, 5]);
+  expect(roundScale([0, 140], 5).ticks).toEqual([0, 50, 100, 150]);
 });
 
 test('no value falls outside its axis', () => {
