@@ -52,6 +52,8 @@ test('check 9: a harvested batch’s QR code opens its species and dates with no
   await label.setContent(await printedPage(page));
   expect(scan(await label.screenshot())).toBe(link);
 
+  await app.button('Generate another').dblclick();
+  await app.tap('Cancel');
   await app.tap('Revoke');
   await page.getByRole('dialog').getByRole('button', { name: 'Revoke' }).click();
   await app.sees('No QR code in use');

@@ -13,6 +13,7 @@ footer { padding-top: 0; text-align: center }
 section { background: #fff; border: 1px solid #e5e7eb; border-radius: 16px; padding: 16px }
 ul { list-style: none }
 li + li, dl > div + div { border-top: 1px solid #f3f4f6; margin-top: 10px; padding-top: 10px }
+dl + p { margin-top: 10px }
 dd, h3 { font-size: 16px; font-weight: 600 }
 dt, footer, .aside { color: #64748b; font-size: 14px }
 time { white-space: nowrap }
