@@ -39,7 +39,7 @@ export function useRefusalText(): (failure: Failure) => string {
       what,
       when: event_at && format.moment(event_at),
       available: format.number(available),
-      kg: format.kg(available_kg),
+      kg: format.stock(available_kg),
       defaultValue: failure.message,
     });
   };

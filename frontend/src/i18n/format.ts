@@ -18,6 +18,8 @@ export interface Format {
   /** For an input: no thousands mark, and empty when there is no figure. */
   typed(value: Figure): string;
   kg(value: Figure): string;
+  /** Kg to the gram. Rounded, a lot of 19.96 kg would offer 20 kg and then refuse them. */
+  stock(value: Figure): string;
   grams(value: Figure): string;
   percent(value: Figure, decimals?: number): string;
   /** "6 Jan 2027", or by a date-fns pattern. */
@@ -55,6 +57,7 @@ export function createFormat(language: string, tz: string): Format {
         ? new Intl.NumberFormat(language, { useGrouping: false, maximumFractionDigits: 6 }).format(value as number)
         : '',
     kg: (value) => weight(value, 'kg'),
+    stock: (value) => digits(value, 0, 3, 'kg'),
     grams: (value) => weight(value, 'g'),
     percent: (value, decimals = 1) => digits(value, 0, decimals, '%'),
     day,

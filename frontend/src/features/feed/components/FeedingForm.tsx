@@ -30,7 +30,6 @@ import { useEntrySaver } from '@/hooks/useEntrySaver';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/services/clock';
 import { useFarm } from '@/store/hooks';
-import { exactKg } from '../exactKg';
 import { useFeedTables, useLots } from '../hooks/useFeed';
 import { DayTotal, RationFigures } from './rationCards';
 
@@ -132,12 +131,12 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
         label={t('screens.FeedLot')}
         options={offered.map(({ id, product, kg_on_hand, expiry }) => ({
           value: id,
-          label: [product, exactKg(format, kg_on_hand), format.day(expiry)].join(' · '),
+          label: [product, format.stock(kg_on_hand), format.day(expiry)].join(' · '),
         }))}
         hint={
           lot &&
           t('feed.feeding.lotHint', {
-            kg: exactKg(format, lot.kg_on_hand),
+            kg: format.stock(lot.kg_on_hand),
             mm: format.number(lot.pellet_mm, 2),
             day: format.day(lot.expiry),
           })
@@ -151,7 +150,7 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
           tone="warning"
           text={t('feed.feeding.lotRunsOut')}
           action={{
-            label: t('feed.feeding.takeLast', { kg: exactKg(format, lastKg) }),
+            label: t('feed.feeding.takeLast', { kg: format.stock(lastKg) }),
             onPress: () => form.setValue('kg', lastKg),
           }}
         />

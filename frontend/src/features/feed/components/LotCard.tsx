@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, ListCard } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector } from '@/store/hooks';
-import { exactKg } from '../exactKg';
 import { LowStockBadge } from './CoverCard';
 
 const MOVE_ICONS = { receipt: 'download-outline', adjust: 'options-outline' } as const;
@@ -47,7 +46,7 @@ export function LotCard({ lot, today, isLow, onPress }: Props): ReactElement {
         )
       }
       columns={[
-        { value: exactKg(format, lot.kg_on_hand), label: t('feed.stock.onHand') },
+        { value: format.stock(lot.kg_on_hand), label: t('feed.stock.onHand') },
         {
           value: format.fixed(lot.cost_per_kg, Number.isInteger(lot.cost_per_kg) ? 0 : 2),
           label: t('feed.stock.price'),

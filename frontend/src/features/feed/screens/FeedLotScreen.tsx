@@ -8,7 +8,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useCan, useFarm } from '@/store/hooks';
 import { LotCard } from '../components/LotCard';
 import { NoSuchLot } from '../components/NoSuchLot';
-import { exactKg } from '../exactKg';
 import { useToday } from '../hooks/useFeed';
 import { useStockMovesInfiniteQuery } from '../store/feedApi';
 
@@ -32,10 +31,10 @@ function MoveRow({ move }: { move: StockMove }): ReactElement {
       </View>
       <View className="items-end">
         <Text variant="strong" tone={kg > 0 ? 'green' : 'ink'}>
-          {`${kg > 0 ? '+' : '−'}${exactKg(format, Math.abs(kg))}`}
+          {`${kg > 0 ? '+' : '−'}${format.stock(Math.abs(kg))}`}
         </Text>
         <Text variant="caption" tone="muted">
-          {t('feed.move.balance', { kg: exactKg(format, kg_after) })}
+          {t('feed.move.balance', { kg: format.stock(kg_after) })}
         </Text>
       </View>
     </View>

@@ -11,7 +11,6 @@ import { useQueuedRecord } from '@/hooks/useQueuedRecord';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppSelector, useFarm } from '@/store/hooks';
 import { NoSuchLot } from '../components/NoSuchLot';
-import { exactKg } from '../exactKg';
 
 const WAYS = ['out', 'in'] as const;
 const USUAL_REASONS = ['count', 'spoiled', 'expired', 'spilled'] as const;
@@ -57,12 +56,12 @@ export function StockMoveFormScreen({ route: { params } }: ScreenProps<'StockMov
           { path: '/stock-moves', body: { ...move, client_id: clientId, feed_lot_id: lot.id, kg: signed(kg) } },
         ])
       }
-      result={after >= 0 && <ResultCard text={t('feed.move.after', { kg: exactKg(format, after) })} />}
+      result={after >= 0 && <ResultCard text={t('feed.move.after', { kg: format.stock(after) })} />}
     >
       <View>
         <Text variant="heading">{lot.product}</Text>
         <Text variant="small" tone="muted">
-          {t('feed.move.lot', { kg: exactKg(format, lot.kg_on_hand), day: format.day(lot.expiry) })}
+          {t('feed.move.lot', { kg: format.stock(lot.kg_on_hand), day: format.day(lot.expiry) })}
         </Text>
       </View>
       <PillField
