@@ -1,6 +1,6 @@
 import { endOfFarmDay, farmDay, shiftDay, type Day, type Instant } from '../days';
 import { growthRates, type GrowthRates } from '../indices';
-import { foldText, sameText } from '../input/text';
+import { distinctTexts, sameText } from '../input/text';
 import type { BatchState } from '../ledger/batch';
 import type { Cover } from './cover';
 import { rationOf, type FeedTable } from './tables';
@@ -64,9 +64,9 @@ export function projectDays(
 
 /** The cover of each product that these days need. One that the farm has yet to buy has 0 kg. */
 export function coversFor(days: ProjectedDay[], farmCovers: Cover[]): Cover[] {
-  const products = new Map(days.flatMap(({ product }) => (product ? [[foldText(product), product] as const] : [])));
+  const products = distinctTexts(days.flatMap(({ product }) => product ?? []));
   const none = { kg_on_hand: 0, daily_kg: 0, cover_days: null, low: false };
-  return [...products.values()].map(
+  return products.map(
     (product) => farmCovers.find((cover) => sameText(cover.product, product)) ?? { product, ...none },
   );
 }

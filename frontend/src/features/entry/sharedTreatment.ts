@@ -1,7 +1,7 @@
 import { unitMatesOf, type Batch, type Course, type FarmCopy, type Instant, type LedgerEvent } from '@aquafarm/domain';
 import { sortByName } from '@/hooks/useFarmLists';
 import { batchesIn } from './hooks/useBatchForm';
-import { recentEvents } from './suggestions';
+import { recentEvents } from './recentEvents';
 
 /** Another batch that a health record concerns. For a correction, `original` is its own copy of the record. */
 export interface Companion {

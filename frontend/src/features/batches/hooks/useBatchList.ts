@@ -1,7 +1,14 @@
-import { breachesIn, foldText, sameText, viewBatch, type BatchStatus, type ListedBatch } from '@aquafarm/domain';
+import {
+  breachesIn,
+  distinctTexts,
+  foldText,
+  sameText,
+  viewBatch,
+  type BatchStatus,
+  type ListedBatch,
+} from '@aquafarm/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { distinct } from '@/features/entry/suggestions';
 import { sortByName } from '@/hooks/useFarmLists';
 import { useNow } from '@/hooks/useNow';
 import { useFarm, useOnline } from '@/store/hooks';
@@ -68,7 +75,7 @@ export function useBatchList({ status, species, search }: BatchFilter): BatchLis
   return {
     batches: known.filter(fits),
     hiddenBreaches: onDevice.filter((batch) => batch.hold_breach && batch.status !== 'closed' && !fits(batch)),
-    species: sortByName(distinct([...known.map((batch) => batch.species), species]), (name) => name),
+    species: sortByName(distinctTexts([...known.map((batch) => batch.species), species]), (name) => name),
     older: hasFailed ? 'failed' : isLoading ? 'loading' : hasNextPage ? 'more' : 'complete',
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
     retry: () => void refetch(),

@@ -1,4 +1,5 @@
 import {
+  distinctTexts,
   estimatedCount,
   fields,
   gramsEach,
@@ -21,7 +22,7 @@ import { BatchFrame } from '../components/BatchFrame';
 import { useEntryScope } from '../components/entryScreen';
 import { batchesAt, useBatchForm } from '../hooks/useBatchForm';
 import { ENTRY_FIELDS, fieldOf, onlyIf } from '../hooks/useEntryForm';
-import { distinct, recentEvents } from '../suggestions';
+import { recentEvents } from '../recentEvents';
 
 const METHODS = ['counted', 'weighed'] as const;
 
@@ -114,7 +115,7 @@ export function HarvestForm(): ReactElement {
         name="buyer"
         label={t('entry.harvest.buyer')}
         autoCapitalize="words"
-        suggestions={distinct(recentEvents(farm, 'harvest').map(({ payload }) => payload.buyer))}
+        suggestions={distinctTexts(recentEvents(farm, 'harvest').map(({ payload }) => payload.buyer))}
         optional
       />
     </BatchFrame>

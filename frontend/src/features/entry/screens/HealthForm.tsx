@@ -1,5 +1,6 @@
 import {
   HEALTH_KINDS,
+  distinctTexts,
   farmDay,
   fields,
   healthSchema,
@@ -24,7 +25,6 @@ import type { FormEvent } from '../entries';
 import { batchesIn, useBatchForm } from '../hooks/useBatchForm';
 import { ENTRY_FIELDS, fieldOf } from '../hooks/useEntryForm';
 import { coTreated, copiedAt, unitMates, type Companion } from '../sharedTreatment';
-import { distinct } from '../suggestions';
 
 const MOST_BATCHES = 500;
 const schema = healthSchema.shape({
@@ -140,7 +140,7 @@ export function HealthForm(): ReactElement {
           <TextField
             name="product"
             label={t('entry.health.product')}
-            suggestions={distinct(batchesIn(farm).flatMap(({ health }) => health.map((record) => record.product)))}
+            suggestions={distinctTexts(batchesIn(farm).flatMap(({ health }) => health.map((record) => record.product)))}
           />
           <TextField name="dose" label={t('entry.health.dose')} optional />
         </>

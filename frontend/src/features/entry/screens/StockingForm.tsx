@@ -1,4 +1,4 @@
-import { endOfFarmDay, farmDay, fields, parse, startOfFarmDay, stockingSchema } from '@aquafarm/domain';
+import { distinctTexts, endOfFarmDay, farmDay, fields, parse, startOfFarmDay, stockingSchema } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ import { INTO_FIELD, destinationOf } from '../destination';
 import type { FormEvent } from '../entries';
 import { batchesIn } from '../hooks/useBatchForm';
 import { CHOOSE, ENTRY_FIELDS, useEntryForm } from '../hooks/useEntryForm';
-import { distinct } from '../suggestions';
 
 const schema = stockingSchema.shape({ ...ENTRY_FIELDS, ...INTO_FIELD, unit_id: fields.id().required(CHOOSE) });
 
@@ -70,7 +69,7 @@ export function StockingForm(): ReactElement {
       <TextField
         name="species"
         label={t('entry.stocking.species')}
-        suggestions={distinct(states.map((state) => state.species))}
+        suggestions={distinctTexts(states.map((state) => state.species))}
       />
       <Pair>
         <NumberField name="count" label={t('entry.stocking.count')} meaning="count" />
@@ -82,7 +81,7 @@ export function StockingForm(): ReactElement {
         name="hatchery"
         label={t('entry.stocking.hatchery')}
         autoCapitalize="words"
-        suggestions={distinct(states.flatMap((state) => state.origins.map((origin) => origin.hatchery)))}
+        suggestions={distinctTexts(states.flatMap((state) => state.origins.map((origin) => origin.hatchery)))}
       />
       <TextField name="seed_lot" label={t('entry.stocking.seedLot')} autoCorrect={false} optional />
       <TextField

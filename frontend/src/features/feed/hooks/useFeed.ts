@@ -1,6 +1,6 @@
 import {
+  distinctTexts,
   farmDay,
-  foldText,
   inOrderOfUse,
   isStocked,
   stockCover,
@@ -41,9 +41,8 @@ export function useCover(): Cover[] {
   return useMemo(() => stockCover(lots, tables, batches, today), [lots, tables, batches, today]);
 }
 
-/** Each name once, however it was spelled. */
 function distinctNames(names: string[]): string[] {
-  return sortByName([...new Map(names.map((name) => [foldText(name), name])).values()], (name) => name);
+  return sortByName(distinctTexts(names), (name) => name);
 }
 
 /** Lots and tables meet by product name, so forms offer the names in use. */

@@ -1,10 +1,4 @@
-import { foldText, type EventType, type FarmCopy, type LedgerEvent } from '@aquafarm/domain';
-
-/** Each word once, however it was spelt. */
-export function distinct(words: (string | undefined)[]): string[] {
-  const spellings = words.filter((word) => word !== undefined).map((word) => [foldText(word), word] as const);
-  return [...new Map(spellings).values()];
-}
+import type { EventType, FarmCopy, LedgerEvent } from '@aquafarm/domain';
 
 /** The events of a type on this device, newest first. */
 export function recentEvents<Type extends EventType>({ books }: FarmCopy, type: Type): LedgerEvent<Type>[] {
