@@ -1,4 +1,5 @@
 import { DAY_MS, farmDay, type Instant } from '../days';
+import { gramsEach, sampleAverage } from '../indices/weights';
 import { sameText } from '../input/text';
 import { Refusal } from '../refusal';
 import { kilograms, type BatchState, type Origin, type Parcel, type Totals } from './batch';
@@ -62,7 +63,7 @@ function weigh(next: BatchState, at: Instant, weight_g: number, tz: string): voi
 
 function sample(next: BatchState, { at, payload }: LedgerEvent<'sampling'>, tz: string): void {
   requireCount(next, payload.sample_count);
-  const weight_g = payload.total_weight_g / payload.sample_count;
+  const weight_g = sampleAverage(payload);
   next.totals.sampled_kg += kilograms(next.count, weight_g - next.avg_weight_g);
   next.avg_weight_g = weight_g;
   next.weighed_at = at;
@@ -86,7 +87,7 @@ function recount(next: BatchState, count: number): void {
 function harvest(next: BatchState, { at, payload }: LedgerEvent<'harvest'>, tz: string): void {
   take(next, payload.count, payload.total_kg, 'harvested');
   if (payload.final) recount(next, 0);
-  if (next.count === 0) weigh(next, at, (payload.total_kg * 1000) / payload.count, tz);
+  if (next.count === 0) weigh(next, at, gramsEach(payload), tz);
 }
 
 /** The fish that a split or merge takes from a batch in this state. */
