@@ -45,12 +45,17 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                 </ScrollView>
               ) : null}
               <View className="mt-2 flex-row flex-wrap gap-3">
-                <Button kind="outline" label={t('common.cancel')} onPress={() => answer(false)} className="grow" />
+                <Button
+                  kind="outline"
+                  label={t('common.cancel')}
+                  onPress={() => answer(false)}
+                  className="max-w-full grow"
+                />
                 <Button
                   kind={asked.danger ? 'danger' : 'primary'}
                   label={asked.yes}
                   onPress={() => answer(true)}
-                  className="grow-[2]"
+                  className="max-w-full grow-[2]"
                 />
               </View>
             </View>

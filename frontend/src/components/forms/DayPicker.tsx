@@ -43,8 +43,8 @@ export interface DayPickerProps {
   label: string;
   value: Day | null | undefined;
   onChange(day: Day | null): void;
-  /** Days after today can be chosen. */
-  future?: boolean;
+  /** Days after today can be chosen. Where they `mostly` are, Today and Yesterday have no buttons. */
+  future?: boolean | 'mostly';
   clearable?: boolean;
   error?: string;
 }
@@ -73,13 +73,16 @@ export function DayPicker({ label, value, onChange, future, clearable, error }: 
       {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <View className="flex-row flex-wrap gap-2">
-            <Button kind="outline" size="small" label={t('common.today')} onPress={() => choose(today)} />
-            <Button
-              kind="outline"
-              size="small"
-              label={t('common.yesterday')}
-              onPress={() => choose(shiftDay(today, -1))}
-            />
+            {future !== 'mostly' &&
+              (['today', 'yesterday'] as const).map((name, ago) => (
+                <Button
+                  key={name}
+                  kind="outline"
+                  size="small"
+                  label={t(`common.${name}`)}
+                  onPress={() => choose(shiftDay(today, -ago))}
+                />
+              ))}
             {clearable && <Button kind="plain" size="small" label={t('common.clear')} onPress={() => choose(null)} />}
           </View>
           <Calendar

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useController, type ControllerRenderProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useProblemText } from '@/hooks/useRefusalText';
 import { Text } from '../Text';
 
@@ -46,8 +46,12 @@ export function Field(props: Omit<FieldProps, 'name'> & { error?: string; childr
   );
 }
 
+/** Past this scale of a phone's text, a label wraps and its input falls out of line with the one beside it. */
+const LARGE_TEXT = 1.15;
+
 /** Short fields side by side. */
 export function Pair({ children }: { children: ReactNode }): ReactElement {
+  if (useWindowDimensions().fontScale > LARGE_TEXT) return <View className="gap-4">{children}</View>;
   return (
     <View className="flex-row flex-wrap gap-3">
       {Children.map(children, (child) => child && <View className="min-w-32 flex-1">{child}</View>)}

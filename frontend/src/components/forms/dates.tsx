@@ -11,12 +11,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useZone } from '@/hooks/useFormat';
-import { DayPicker } from './DayPicker';
+import { DayPicker, type DayPickerProps } from './DayPicker';
 import { Field, useField, type FieldProps } from './Field';
 import { Input } from './Input';
 
 /** Its value is a farm day. */
-export function DayField({ name, future, ...frame }: FieldProps & { future?: boolean }): ReactElement {
+export function DayField({ name, future, ...frame }: FieldProps & Pick<DayPickerProps, 'future'>): ReactElement {
   const [{ value, onChange }, error] = useField(name);
   return (
     <Field {...frame} error={error}>

@@ -44,7 +44,7 @@ export function FeedLotFormScreen({ route }: ScreenProps<'FeedLotForm'>): ReactE
         <NumberField name="pellet_mm" label={t('feed.stock.pelletSize')} unit="mm" meaning="measure" />
         <NumberField name="cost_per_kg" label={t('feed.stock.price')} meaning="measure" />
       </Pair>
-      <DayField name="expiry" label={t('feed.stock.expiry')} future />
+      <DayField name="expiry" label={t('feed.stock.expiry')} future="mostly" />
       {lot && <Notice text={t('feed.stock.priceHint')} />}
     </FormScreen>
   );
