@@ -20,7 +20,7 @@ import {
 } from '@aquafarm/domain';
 import { compiledOnce, insertRows } from '../db/compiled';
 import { inChunks } from '../db/helpers';
-import type { Tables } from '../db/schema';
+import type { Flag, Tables } from '../db/schema';
 import type { FarmWrite, WriteBuffer } from '../farms/farmWrite';
 import { bookFrom, checkpointBefore, placeIs } from './queries';
 import { batchOfRow, derivedColumns, lookupColumns, rowOfEvent, type NewEventRow } from './rows';
@@ -48,6 +48,9 @@ const eventsById = compiledOnce((db, id: string) => db.selectFrom('events').sele
 const updateRecord = compiledOnce((db, id: string, record: string, rev: number) =>
   db.updateTable('batches').set({ record, rev }).where('id', '=', id),
 );
+const updateDerived = compiledOnce((db, id: string, parcel: string | null, hold_breach: Flag | null) =>
+  db.updateTable('events').set({ parcel, hold_breach }).where('id', '=', id),
+);
 const deleteCheckpoints = compiledOnce((db, batchId: string, at: string, seq: number) =>
   db.deleteFrom('checkpoints').where('batch_id', '=', batchId).where(placeIs('>=', { at, seq })),
 );
@@ -72,8 +75,6 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
   private readonly changed = new Set<HeldBatch>();
   private readonly unusedIds = new Set<string>();
   private readonly events: NewEventRow[] = [];
-  /** The ledger's rules and the feed's ask for the same book, one after the other. */
-  private lastRead?: { book: Book; from: Place; until?: Place };
 
   constructor(private readonly write: FarmWrite) {
     this.tz = write.tz;
@@ -98,8 +99,6 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
     if (atEnd) return atEnd;
     const held = this.batches.get(batch.id) as HeldBatch;
     if (held.tail && reaches(held.tail, from)) return { ...held.tail, batch };
-    const last = this.lastRead;
-    if (last?.book.batch === batch && last.from === from && last.until === until) return last.book;
     return this.readBook(held, batch, from, until);
   }
 
@@ -109,7 +108,6 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
     const isShort = batch.state.lines - (opening?.state.lines ?? 0) <= LONGEST_TAIL;
     const book = await bookFrom(this.write.db, batch, opening, isShort ? undefined : until);
     if (isShort) held.tail = book;
-    this.lastRead = { book, from, until };
     return book;
   }
 
@@ -163,7 +161,8 @@ export class LedgerStore implements LedgerSource, WriteBuffer {
     if (remove || restated.length) await this.flush();
     if (remove) await db.updateTable('events').set(deletion).where('id', '=', remove.id).execute();
     for (const event of restated) {
-      await db.updateTable('events').set(derivedColumns(event)).where('id', '=', event.id).execute();
+      const { parcel, hold_breach } = derivedColumns(event);
+      await updateDerived(db, event.id, parcel, hold_breach);
     }
     for (const rewrite of rewrites) this.keepRewrite(verdict, rewrite);
     if (add) {

@@ -1,4 +1,6 @@
 import {
+  FIRST_PLACE,
+  LAST_PLACE,
   bookAtEnd,
   comparePlaces,
   linkOf,
@@ -89,16 +91,30 @@ export async function checkpointBefore(
   return row ? { place: { at: row.at, seq: row.seq }, state: JSON.parse(row.state) } : null;
 }
 
+const linesBy = (side: 'batch_id' | 'receiver_id') =>
+  compiledOnce((db, batchId: string, fromAt: Instant, fromSeq: number, untilAt: Instant, untilSeq: number) =>
+    liveEvents(db)
+      .where(side, '=', batchId)
+      .where('is_feeding', '=', 0)
+      .where(placeIs('>', { at: fromAt, seq: fromSeq }))
+      .where(placeIs('<=', { at: untilAt, seq: untilSeq })),
+  );
+const [ownLines, receivedLines] = [linesBy('batch_id'), linesBy('receiver_id')];
+
 /** A batch's own events and the transfers into it, behind `opening` and up to `until`, in order. No feedings. */
-export async function linesOf(db: Db, batch: Batch, opening: Checkpoint | null, until?: Place): Promise<LedgerEvent[]> {
-  let query = liveEvents(db);
-  if (opening) query = query.where(placeIs('>', opening.place));
-  if (until) query = query.where(placeIs('<=', until));
-  const lines = await eventsFrom(query.where('batch_id', '=', batch.id).where('is_feeding', '=', 0));
+export async function linesOf(
+  db: Db,
+  batch: Batch,
+  opening: Checkpoint | null,
+  until: Place = LAST_PLACE,
+): Promise<LedgerEvent[]> {
+  const from = opening?.place ?? FIRST_PLACE;
+  const stretch = [batch.id, from.at, from.seq, until.at, until.seq] as const;
+  const rows = await ownLines(db, ...stretch);
   if (batch.state.totals.moved_in > (opening?.state.totals.moved_in ?? 0)) {
-    lines.push(...(await eventsFrom(query.where('receiver_id', '=', batch.id))));
+    rows.push(...(await receivedLines(db, ...stretch)));
   }
-  return lines.sort(comparePlaces);
+  return rows.map(eventOfRow).sort(comparePlaces);
 }
 
 /** The book that `LedgerSource` asks for. */

@@ -10,7 +10,6 @@ import {
   type FeedSource,
   type FeedTable,
 } from '@aquafarm/domain';
-import { LedgerStore } from '../batches/ledgerStore';
 import { compiledOnce, insertRows } from '../db/compiled';
 import { inChunks } from '../db/helpers';
 import { timeOrderedId } from '../db/ids';
@@ -30,14 +29,14 @@ const setOnHand = compiledOnce((db, id: string, on_hand_g: number, rev: number) 
 
 /** One farm's feed inside a transaction. Each lot is read once and written once, however many records draw on it. */
 export class FeedStore implements FeedSource, WriteBuffer {
-  readonly ledger: LedgerStore;
+  readonly tz: string;
   private readonly lots = new Map<string, FeedLot>();
   private readonly unwritten = new Map<string, StockMoveRow>();
   private readonly unusedIds = new Set<string>();
   private feedTables?: Promise<FeedTable[]>;
 
   constructor(private readonly write: FarmWrite) {
-    this.ledger = write.part(LedgerStore);
+    this.tz = write.tz;
   }
 
   async lot(id: string): Promise<FeedLot> {

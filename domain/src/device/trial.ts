@@ -56,7 +56,7 @@ export function effectOf(copy: FarmCopy, record: OutboxRecord, userId: string): 
     if (!change) return { outcome: 'fits', books: {}, feed_lots: feedLotsAfter(copy, record) };
     if (!isCovered(copy, change)) return { outcome: 'unknown' };
     const verdict = runNow(judge(sourceOfBooks(copy.books, copy.farm.tz), change, copy.profile, record.entered_at));
-    const feed_lots = feedLotsAfter(copy, record, change);
+    const feed_lots = feedLotsAfter(copy, record, verdict);
     return { outcome: 'fits', verdict, books: booksAfter(copy.books, verdict), feed_lots };
   } catch (error) {
     if (error instanceof Refusal) return { outcome: 'refused', refusal: error.body };

@@ -1,9 +1,7 @@
 import { farmDay, type Day } from '../days';
-import type { Batch } from '../ledger/batch';
-import { reaches, stateBefore } from '../ledger/book';
 import type { LedgerEvent } from '../ledger/events';
-import type { Change } from '../ledger/guards';
-import { read, type Awaitable, type LedgerSource, type Reading } from '../ledger/source';
+import type { Verdict } from '../ledger/judge';
+import { read, type Awaitable, type Reading } from '../ledger/source';
 import { toGrams } from '../ledger/tallies';
 import { Refusal, type RefusalDetails } from '../refusal';
 import { isExpired, lotAfter, type FeedLot } from './stock';
@@ -16,7 +14,7 @@ const USUAL_SHARE = 1.5;
 
 /** Where the feed rules read: the server's database, or the phone's copy. */
 export interface FeedSource {
-  ledger: LedgerSource;
+  tz: string;
   /** Throws 404 for a lot that the farm does not have. */
   lot(id: string): Awaitable<FeedLot>;
   tables(): Awaitable<FeedTable[]>;
@@ -45,36 +43,19 @@ export function costOf({ payload }: Feeding, lot: FeedLot, corrected?: Feeding):
   return ((corrected.cost ?? 0) * grams) / toGrams(corrected.payload.kg);
 }
 
-/** The day's projection if the day's feed, with `extra_g` more, is over it by more than half. */
-function* passedProjection(
-  source: FeedSource,
-  feeding: Feeding,
-  day: Day,
-  extra_g: number,
-): Reading<number | undefined> {
-  const { ledger } = source;
-  const tables = yield* read(source.tables());
-  if (!tables.length) return undefined;
-  const book = yield* read(ledger.book((yield* read(ledger.batch(feeding.batch_id))) as Batch, feeding, feeding));
-  const state = reaches(book, feeding) && stateBefore(book, feeding, ledger.tz);
-  const ration = state && rationOf(tables, state);
-  if (!ration) return undefined;
-  const total_g = (yield* read(source.gramsFed(feeding.batch_id, day))) + extra_g;
-  return isOverfed(ration, total_g) ? ration.kg : undefined;
-}
-
 /** One refusal names all that is unusual, since one `confirm` answers it. A correction is asked only what is new. */
-function* requireUsual(source: FeedSource, feeding: Feeding, lot: FeedLot, corrected?: Feeding): Reading<void> {
-  const day = farmDay(feeding.at, source.ledger.tz);
-  const sameDay = corrected && farmDay(corrected.at, source.ledger.tz) === day ? corrected.payload : undefined;
+function* requireUsual(source: FeedSource, feeding: Feeding, lot: FeedLot, { remove, fed }: Verdict): Reading<void> {
+  const corrected = asFeeding(remove);
+  const day = farmDay(feeding.at, source.tz);
+  const sameDay = corrected && farmDay(corrected.at, source.tz) === day ? corrected.payload : undefined;
   const extra_g = toGrams(feeding.payload.kg) - toGrams(sameDay?.kg ?? 0);
   const details: RefusalDetails = {};
   const doubts: string[] = [];
 
-  const projected_kg = extra_g > 0 ? yield* passedProjection(source, feeding, day, extra_g) : undefined;
-  if (projected_kg !== undefined) {
-    details.projected_kg = projected_kg;
-    doubts.push(`The day's feed is over 50 % more than the projected ${toGrams(projected_kg) / 1000} kg.`);
+  const ration = extra_g > 0 && fed && rationOf(yield* read(source.tables()), fed);
+  if (ration && isOverfed(ration, (yield* read(source.gramsFed(feeding.batch_id, day))) + extra_g)) {
+    details.projected_kg = ration.kg;
+    doubts.push(`The day's feed is over 50 % more than the projected ${toGrams(ration.kg) / 1000} kg.`);
   }
   if (isExpired(lot, day) && sameDay?.feed_lot_id !== lot.id) {
     details.expired_on = lot.expiry;
@@ -84,8 +65,8 @@ function* requireUsual(source: FeedSource, feeding: Feeding, lot: FeedLot, corre
 }
 
 /** What a change that the ledger accepts does to the stock. Throws a `Refusal`, and writes nothing. */
-export function* judgeDraws(source: FeedSource, change: Change, confirmed: boolean = false): Reading<Draw[]> {
-  const [added, removed] = [asFeeding(change.add), asFeeding(change.remove)];
+export function* judgeDraws(source: FeedSource, verdict: Verdict, confirmed: boolean = false): Reading<Draw[]> {
+  const [added, removed] = [asFeeding(verdict.add), asFeeding(verdict.remove)];
   const draws: Draw[] = [];
   if (removed) {
     const { feed_lot_id, kg } = removed.payload;
@@ -95,7 +76,7 @@ export function* judgeDraws(source: FeedSource, change: Change, confirmed: boole
     const { feed_lot_id, kg } = added.payload;
     const lot = draws.find((draw) => draw.lot.id === feed_lot_id)?.lot ?? (yield* read(source.lot(feed_lot_id)));
     draws.push({ feeding: added, sign: -1, lot: lotAfter(lot, -kg) });
-    if (!confirmed) yield* requireUsual(source, added, lot, removed);
+    if (!confirmed) yield* requireUsual(source, added, lot, verdict);
   }
   return draws;
 }

@@ -1,7 +1,6 @@
-import { sourceOfBooks, type FarmCopy } from '../device/copy';
+import type { FarmCopy } from '../device/copy';
 import type { OutboxRecord } from '../device/records';
-import type { Change } from '../ledger/guards';
-import { OutOfReach } from '../ledger/judge';
+import { OutOfReach, type Verdict } from '../ledger/judge';
 import { runNow } from '../ledger/source';
 import { feedingsIn, gramsOf, spanOfDay } from './feedDay';
 import { judgeDraws, type FeedSource } from './feeding';
@@ -16,7 +15,7 @@ function lotIn(copy: FarmCopy, id: string): FeedLot {
 function sourceOfCopy(copy: FarmCopy): FeedSource {
   const { tz } = copy.farm;
   return {
-    ledger: sourceOfBooks(copy.books, tz),
+    tz,
     lot: (id) => lotIn(copy, id),
     tables: () => Object.values(copy.feed_tables),
     // A phone has only the recent feedings. For an older day the server may still ask.
@@ -24,14 +23,14 @@ function sourceOfCopy(copy: FarmCopy): FeedSource {
   };
 }
 
-function changedLots(copy: FarmCopy, record: OutboxRecord, change?: Change): FeedLot[] {
+function changedLots(copy: FarmCopy, record: OutboxRecord, verdict?: Verdict): FeedLot[] {
   if (record.path === '/stock-moves') return [lotAfter(lotIn(copy, record.body.feed_lot_id), record.body.kg)];
-  if (!change) return [];
+  if (!verdict) return [];
   const confirmed = record.path === '/events' && record.body.confirm;
-  return runNow(judgeDraws(sourceOfCopy(copy), change, confirmed)).map((draw) => draw.lot);
+  return runNow(judgeDraws(sourceOfCopy(copy), verdict, confirmed)).map((draw) => draw.lot);
 }
 
 /** The farm's lots after a queued record. It throws the refusal that the server would give. */
-export function feedLotsAfter(copy: FarmCopy, record: OutboxRecord, change?: Change): FarmCopy['feed_lots'] {
-  return changedLots(copy, record, change).reduce((lots, lot) => ({ ...lots, [lot.id]: lot }), copy.feed_lots);
+export function feedLotsAfter(copy: FarmCopy, record: OutboxRecord, verdict?: Verdict): FarmCopy['feed_lots'] {
+  return changedLots(copy, record, verdict).reduce((lots, lot) => ({ ...lots, [lot.id]: lot }), copy.feed_lots);
 }

@@ -21,6 +21,8 @@ export interface Verdict extends Change {
   restated: LedgerEvent[];
   /** Harvests that this change puts inside a hold. */
   breaches: LedgerEvent[];
+  /** The fish that a feeding went to, as they stood then. */
+  fed?: BatchState | null;
 }
 
 /** The change lies before the part of the ledger that a phone holds, so only the server can judge it. */
@@ -51,13 +53,14 @@ function withTallies(batch: Batch, { add, remove }: Change): Batch {
 /** A feeding changes no count, so nothing is replayed. */
 function* judgeFeeding(source: LedgerSource, change: Change, batch: Batch): Reading<Verdict> {
   const { add, remove } = change;
+  const book = add && (yield* read(source.book(batch, add, add)));
+  const fed = book && reaches(book, add) ? stateBefore(book, add, source.tz) : undefined;
   if (add && add.at !== remove?.at) {
-    const book = yield* read(source.book(batch, add, add));
-    if (!reaches(book, add)) throw new OutOfReach();
-    requireFish(requireStarted(stateBefore(book, add, source.tz), batch.id), batch.id);
+    if (fed === undefined) throw new OutOfReach();
+    requireFish(requireStarted(fed, batch.id), batch.id);
   }
   const rewrite = { before: batch, batch: withTallies(batch, change), from: LAST_PLACE, checkpoints: [] };
-  return { add, remove, rewrites: [rewrite], restated: [], breaches: [] };
+  return { add, remove, rewrites: [rewrite], restated: [], breaches: [], fed };
 }
 
 /** A health record acts from its start day, whenever it was entered. */
