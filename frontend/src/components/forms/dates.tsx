@@ -76,12 +76,12 @@ export function MomentField({ name, onDayChange }: MomentFieldProps): ReactEleme
 
   return (
     <View className="flex-row gap-3">
-      <View className="flex-[3]">
+      <View className="flex-[2]">
         <Field label={t('common.date')}>
           <DayPicker label={t('common.date')} value={day} onChange={(chosen) => set(chosen ?? day, time)} />
         </Field>
       </View>
-      <View className="flex-[2]">
+      <View className="flex-1">
         <Field label={t('common.time')} error={error}>
           <Input
             ref={ref}
