@@ -182,6 +182,11 @@ test('Today draws only the units in view, and finds any by name', async ({ app, 
   await app.sees('0 of 200 batches done');
   await app.sees('of 50 kg projected');
   expect(await page.getByRole('button', { name: /^Pond/ }).count()).toBeLessThan(30);
+  // Nor does it draw the rest while another screen covers it.
+  await app.tap(/^Everything is sent/);
+  await app.sees('Nothing is waiting to be sent');
+  expect(await page.getByText(/^Pond \d+$/).count()).toBeLessThan(30);
+  await app.tap('Back');
   await app.fill({ 'Find a unit or batch': 'pond 187' });
   await expect(app.button(/^Pond 187/)).toContainText(/0\.25\skg to give/);
 });

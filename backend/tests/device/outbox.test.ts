@@ -55,6 +55,22 @@ test('online, an entry is stored before its form closes, and a refused one is no
   assert.deepEqual([await stored(), phone.count(batch), phone.disk.keys('outbox')], [90, 90, []]);
 });
 
+test('a form closes on the verdict of one call, and a phone that has been quiet first asks its standing', async () => {
+  const { phone, batch } = await pond();
+  const callsFor = async (entry: Entry) => {
+    phone.calls.length = 0;
+    assert.deepEqual(await phone.device.enter([entry]), { status: 'stored' });
+    assert.deepEqual([phone.records.length, phone.line(batch, recordId(entry)).pending], [1, false]);
+    const calls = phone.calls.map(({ url }) => url.split('/').at(-1));
+    await phone.sync();
+    return calls;
+  };
+  assert.deepEqual(await callsFor(deaths(batch, ago(2), 10)), ['sync', 'changes']);
+  phone.aheadMs = 60_000;
+  assert.deepEqual(await callsFor(deaths(batch, ago(1), 5)), ['standing', 'sync', 'changes']);
+  assert.deepEqual([phone.count(batch), phone.records], [985, []]);
+});
+
 test('a chain entered with no signal counts at once, outlives a restart, and is stored once', async () => {
   const { farm, phone, unit, stored } = await pond();
   await phone.signal(false);
