@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
  * V8 sizes a heap by the machine's memory, and lets garbage pile up to match. A program can set the size only for a
  * thread that it starts. The server's live data is a few dozen MB.
  */
-const HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 };
+const HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
 
 export async function serve(): Promise<void> {
   const thread = new Worker(new URL('serverThread.mjs', import.meta.url), { resourceLimits: HEAP, stdout: true });
