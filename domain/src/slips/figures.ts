@@ -8,6 +8,8 @@ import type { Slip } from './kinds';
 
 const MOST_WEIGHT_LOSS = 0.25;
 const MOST_DAILY_GROWTH = 0.15;
+/** Compounded over seven weeks, the daily limit alone would let kg pass for g. */
+const MOST_GROWTH_FACTOR = 100;
 const MOST_DEATHS_PCT = 10;
 /** Grading sorts fish by size, so a grade may be this many times lighter or heavier than its batch. */
 const GRADE_SPREAD = 4;
@@ -37,7 +39,8 @@ function weightSlips(book: Book, event: LedgerEvent, state: BatchState, tz: stri
   const days = Math.max(1, farmDaysBetween(weighed_at, event.at, tz));
   const facts = { weight_g, last_g, weighed_at };
   if (weight_g * spread < last_g * (1 - MOST_WEIGHT_LOSS)) return [{ kind: 'weight_fell', ...facts }];
-  return weight_g / spread > last_g * (1 + MOST_DAILY_GROWTH) ** days ? [{ kind: 'weight_leapt', ...facts }] : [];
+  const factor = Math.min(MOST_GROWTH_FACTOR, (1 + MOST_DAILY_GROWTH) ** days);
+  return weight_g / spread > last_g * factor ? [{ kind: 'weight_leapt', ...facts }] : [];
 }
 
 /** Figures that are out of line with the batch as it stood. None when the book does not reach back that far. */

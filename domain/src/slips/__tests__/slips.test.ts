@@ -70,6 +70,7 @@ test('a weight is asked about when it falls over 25 %, or grows over 15 % a day'
   const on = (n: number, grams: number) => kinds('a', 'sampling', at(n), sample(grams));
   assert.deepEqual([on(10, 3.75), on(10, 3.74), on(10, 20.2), on(10, 20.3)], ['', 'weight_fell', '', 'weight_leapt']);
   assert.deepEqual([on(0, 5.7), on(0, 5.8)], ['', 'weight_leapt']);
+  assert.deepEqual([on(90, 150), on(90, 150_000)], ['', 'weight_leapt']);
   assert.deepEqual(slips('a', 'harvest', at(10), { count: 100, total_kg: 1500 }), [
     { kind: 'weight_leapt', weight_g: 15_000, last_g: 5, weighed_at: at(0) },
   ]);
