@@ -245,12 +245,40 @@ test('a treatment is recorded for all batches that shared its unit, and ended fo
     .poll(async () => (await farm.batch(catfish)).hold)
     .toMatchObject({ allowed_on: null, records: [{ start: dayAgo(3) }] });
 
-  const [record] = await farm.timeline(tilapia);
-  await app.open(await farm.join('technician'), `health-form?batchId=${tilapia}&eventId=${record.id}`);
+  // The catfish came in the middle of the course, so their copy has a later time.
+  const recordOf = async (batch: string) => (await farm.timeline(batch)).find(({ type }) => type === 'health');
+  const [first, copy] = [await recordOf(tilapia), await recordOf(catfish)];
+  await app.open(await farm.join('technician'), `health-form?batchId=${catfish}&eventId=${copy.id}`);
   await app.tap('End it today');
   await app.save();
-  await expect.poll(async () => (await farm.batch(catfish)).hold.allowed_on).toBe(dayAgo(-12));
-  expect((await farm.batch(tilapia)).hold.allowed_on).toBe(dayAgo(-12));
+  await expect.poll(async () => (await farm.batch(tilapia)).hold.allowed_on).toBe(dayAgo(-12));
+  expect((await farm.batch(catfish)).hold.allowed_on).toBe(dayAgo(-12));
+  const ended = await recordOf(tilapia);
+  expect([ended.at, (await recordOf(catfish)).at]).toEqual([first.at, copy.at]);
+
+  await app.open(farm, `health-form?batchId=${tilapia}&eventId=${ended.id}`);
+  await app.fill({ 'Withdrawal days': '15', Reason: 'As on the label' });
+  await app.save();
+  await expect.poll(async () => (await farm.batch(catfish)).hold.allowed_on).toBe(dayAgo(-15));
+});
+
+test('a late treatment names a closed batch that shared the water, and reaches it once reopened', async ({
+  app,
+  farm,
+}) => {
+  const unit_id = await farm.addUnit();
+  const tilapia = await farm.stock(ago(30), 1000, 100, { unit_id });
+  const catfish = await farm.stock(ago(30), 200, 300, { unit_id, species: 'Catfish' });
+  await farm.enter(catfish, 'harvest', ago(1), { count: 200, total_kg: 70 });
+  await farm.post(`/batches/${catfish}/close`, {});
+  await app.open(farm, `health-form?batchId=${tilapia}`);
+  await app.pickDay('Date', dayAgo(3));
+  await app.fill({ Product: 'Florfenicol', 'Withdrawal days': '12' });
+  await app.sees('Closed, so left out: B002');
+  await farm.post(`/batches/${catfish}/reopen`, {});
+  await app.sees('Also for B002');
+  await app.save();
+  await expect.poll(async () => (await farm.timeline(catfish))[0].hold_breach).toBe(true);
 });
 
 test('mixing held fish into a clear batch asks first, and says what follows', async ({ app, farm }) => {

@@ -10,7 +10,7 @@ export interface Companion {
 }
 
 export function unitMates(farm: FarmCopy, batch: Batch, course: Course): Companion[] {
-  const mates = unitMatesOf(batchesIn(farm), batch, course, farm.farm.tz).filter((mate) => !mate.closed);
+  const mates = unitMatesOf(batchesIn(farm), batch, course, farm.farm.tz);
   return sortByName(mates, (mate) => mate.code).map((mate) => ({ batch: mate }));
 }
 
@@ -23,9 +23,9 @@ const gistOf = ({ payload: { kind, product, dose, start, end, withdrawal_days } 
   JSON.stringify([kind, product, dose, start, end, withdrawal_days]);
 
 /** The batches that were given the same record in one go. */
-export function coTreated(farm: FarmCopy, record: LedgerEvent<'health'>): Companion[] {
+export function coTreated(farm: FarmCopy, own: Batch, record: LedgerEvent<'health'>): Companion[] {
   return recentEvents(farm, 'health')
     .filter((other) => other.batch_id !== record.batch_id && gistOf(other) === gistOf(record))
     .map((original) => ({ batch: farm.books[original.batch_id]?.batch as Batch, original }))
-    .filter(({ batch, original }) => !batch.closed && original.at === copiedAt(batch, record.at));
+    .filter(({ batch, original: { at } }) => at === copiedAt(batch, record.at) || record.at === copiedAt(own, at));
 }

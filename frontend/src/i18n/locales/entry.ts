@@ -163,6 +163,8 @@ export const en = {
     shared: 'The unit is shared. Also record it for',
     alsoCorrect: 'Also correct the same record of',
     alsoFor: 'Also for {{codes}}',
+    closed: 'Closed, so left out: {{codes}}',
+    closedHint: 'Those fish were in the same water. To check their harvests too, have an Admin reopen the batch.',
     release: 'This holds the fish: no harvest before {{day}}',
     openHold: 'This holds the fish until it is given an end',
     noHold: 'This does not hold up a harvest',
@@ -341,6 +343,9 @@ export const fr: typeof en = {
     shared: 'L’unité est partagée. Enregistrer aussi pour',
     alsoCorrect: 'Corriger aussi la même fiche de',
     alsoFor: 'Aussi pour {{codes}}',
+    closed: 'Clôturé, donc laissé de côté : {{codes}}',
+    closedHint:
+      'Ces poissons étaient dans la même eau. Pour vérifier aussi leurs récoltes, faites rouvrir le lot par un administrateur.',
     release: 'Poissons bloqués : pas de récolte avant le {{day}}',
     openHold: 'Poissons bloqués tant que la fiche n’a pas de fin',
     noHold: 'Cette fiche ne retarde aucune récolte',

@@ -39,6 +39,8 @@ const schema = healthSchema.shape({
   ),
 });
 
+const codesOf = (companions: Companion[]): string => companions.map(({ batch }) => batch.code).join(', ');
+
 /** Every companion is ticked until the user leaves it out. */
 function Companions({ label, companions }: { label: string; companions: Companion[] }): ReactElement {
   const [{ value, onChange }] = useField('left_out');
@@ -88,19 +90,22 @@ export function HealthForm(): ReactElement {
   const { kind, start, end } = typed;
   const isQuarantine = kind === 'quarantine';
   const mates = batch && kind && start && !draft.start ? unitMates(farm, batch, { kind, start, end }) : [];
-  const companions = original && !params.recordId ? coTreated(farm, original) : mates;
+  const concerned = batch && original && !params.recordId ? coTreated(farm, batch, original) : mates;
+  const companions = concerned.filter((other) => !other.batch.closed);
   const included = companions.filter((other) => !typed.left_out?.includes(other.batch.id));
-  const codes = included.map((other) => other.batch.code).join(', ');
+  const [codes, closedCodes] = [included, concerned.filter((other) => other.batch.closed)].map(codesOf);
   const headline = useReleaseText(valid && parse(healthSchema, valid));
 
-  const toEvents = (values: InferType<typeof schema>, own: Batch): FormEvent[] =>
-    [{ batch: own }, ...included].map(({ batch: given, original: replaced }: Companion) => ({
-      type: 'health',
+  const toEvents = (values: InferType<typeof schema>, own: Batch): FormEvent[] => {
+    const record = { type: 'health' as const, payload: parse(healthSchema, values) };
+    const copies = included.map(({ batch: given, original: replaced }) => ({
+      ...record,
       batch_id: given.id,
-      at: given === own ? values.at : copiedAt(given, values.at),
-      payload: parse(healthSchema, values),
+      at: replaced && values.at === original?.at ? replaced.at : copiedAt(given, values.at),
       original: replaced,
     }));
+    return [{ ...record, batch_id: own.id, at: values.at }, ...copies];
+  };
 
   const followDate = (day: Day, before: Day): void => {
     if (!draft.start && start === before) form.setValue('start', day, { shouldDirty: true });
@@ -159,6 +164,13 @@ export function HealthForm(): ReactElement {
       {companions.length > 0 && (
         <Companions label={t(original ? 'entry.health.alsoCorrect' : 'entry.health.shared')} companions={companions} />
       )}
+      {closedCodes ? (
+        <Notice
+          tone="warning"
+          title={t('entry.health.closed', { codes: closedCodes })}
+          text={t('entry.health.closedHint')}
+        />
+      ) : null}
     </BatchFrame>
   );
 }
