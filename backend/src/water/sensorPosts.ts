@@ -67,15 +67,17 @@ async function storePost(write: FarmWrite, sensor: PostingSensor, posted: Posted
   const sentTimes = posted.flatMap(({ at }) => at ?? []);
   for (const at of sentTimes) requireNotFuture(at, write.now);
   const sifted = posted.map((reading) => ({ ...sift(reading), sentAt: reading.at, at: reading.at ?? write.now }));
-  const discards = sifted.flatMap((reading) => reading.discards);
-  await noteContact(write, sensor.id, discards);
-
   const taken = await timesStored(write, sensor, sentTimes);
+  const isRepeat = (sentAt?: Instant | null): boolean => Boolean(sentAt && taken.has(sentAt));
+  const discards = sifted.flatMap((reading) => reading.discards);
+  const newDiscards = sifted.flatMap((reading) => (isRepeat(reading.sentAt) ? [] : reading.discards));
+  await noteContact(write, sensor.id, newDiscards);
+
   const origin = { unit_id: sensor.unit_id, source: 'sensor' as const, sensor_id: sensor.id, user_id: null };
   let stored = 0;
   // Oldest first, because episodes follow the readings in order.
   for (const { kept, sentAt, at } of sifted.sort((a, b) => Date.parse(a.at) - Date.parse(b.at))) {
-    if (!measuredIn(kept).length || (sentAt && taken.has(sentAt))) continue;
+    if (!measuredIn(kept).length || isRepeat(sentAt)) continue;
     await write.part(ReadingStore).add({ ...origin, id: timeOrderedId(write.now), at }, kept);
     taken.add(at);
     stored += 1;

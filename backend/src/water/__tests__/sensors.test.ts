@@ -41,10 +41,11 @@ test('a malformed post names its fault and stores nothing', async () => {
 test('a repeat with the same time is stored once, also when sent at once or in another offset', async () => {
   const farm = await newFarm();
   const probe = await addProbe(farm);
-  const reading = { at: '2026-01-05T09:00:00Z', ph: 7 };
+  const reading = { at: '2026-01-05T09:00:00Z', ph: 7, temp_c: 85 };
   await Promise.all([probe.post(reading), probe.post(reading), probe.post({ readings: [reading, reading] })]);
   assert.equal((await probe.post({ at: '2026-01-05T10:00:00+01:00', ph: 7 })).status, 200);
   assert.equal((await probe.readings()).length, 1);
+  assert.equal((await farm.all(`/sensors?farm_id=${farm.id}`))[0].discards, 1);
   await (await addProbe(farm, probe.unit_id)).post(reading);
   assert.equal((await probe.readings()).length, 2);
 });
