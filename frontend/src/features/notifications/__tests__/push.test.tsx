@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launch, serveApp, tap } from '@/testing/liveApp';
-import { addProbe } from '../../../../../backend/src/water/__tests__/probe';
+import { addProbe, minutesAgo } from '../../../../../backend/src/water/__tests__/probe';
 import { Caller } from '../../../../../backend/testing/client';
 
 jest.mock('expo-background-task', () => ({
@@ -42,6 +42,13 @@ test('with permission refused, an alert still gives a toast, a count and a row i
   expect(await screen.findByText(/does not let AquaFarm notify you/)).toBeOnTheScreen();
   expect(shown()).toEqual([]);
   expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
+});
+
+test('a flood of alerts is not counted short', async () => {
+  const probe = await openWatchedFarm('denied');
+  await probe.post({ readings: Array.from({ length: 24 }, (_, n) => ({ at: minutesAgo(n), do_mgl: n % 2 ? 6 : 3 })) });
+  expect(await screen.findByRole('button', { name: 'At least 10 new alerts' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Notifications, 12 unread' })).toBeOnTheScreen();
 });
 
 test('with permission, the system shows each alert once, open or closed, and a tap opens the unit', async () => {

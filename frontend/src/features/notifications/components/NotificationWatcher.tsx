@@ -1,4 +1,4 @@
-import type { FarmNotification } from '@aquafarm/domain';
+import { NEWEST_UNREAD, type FarmNotification } from '@aquafarm/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,9 +27,9 @@ export function NotificationWatcher(): ReactNode {
       const { title, tone } = word(first);
       showToast(title, tone === 'error' ? 'error' : 'info', () => open(first));
     } else {
-      showToast(t('notifications.several', { count: alerts.length }), 'error', () =>
-        navigation.navigate('Notifications'),
-      );
+      // A poll brings only the newest few.
+      const words = alerts.length < NEWEST_UNREAD ? 'notifications.several' : 'notifications.atLeast';
+      showToast(t(words, { count: alerts.length }), 'error', () => navigation.navigate('Notifications'));
     }
     systemAlerts.show(alerts, farmId).catch(console.warn);
   });
