@@ -1,4 +1,4 @@
-import { foldText, type Batch, type Unit } from '@aquafarm/domain';
+import { distinctTexts, foldText, type Batch, type Unit } from '@aquafarm/domain';
 import { useMemo } from 'react';
 import { useAppSelector } from '@/store/hooks';
 
@@ -10,6 +10,10 @@ export function sortByName<Item>(items: Item[], nameOf: (item: Item) => string):
     .map((item) => ({ item, key: padNumbers(nameOf(item)) }))
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({ item }) => item);
+}
+
+export function distinctNames(names: (string | undefined)[]): string[] {
+  return sortByName(distinctTexts(names), (name) => name);
 }
 
 /** The farm's units by name, without the deleted ones. */

@@ -1,15 +1,7 @@
-import {
-  breachesIn,
-  distinctTexts,
-  foldText,
-  sameText,
-  viewBatch,
-  type BatchStatus,
-  type ListedBatch,
-} from '@aquafarm/domain';
+import { breachesIn, foldText, sameText, viewBatch, type BatchStatus, type ListedBatch } from '@aquafarm/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { sortByName } from '@/hooks/useFarmLists';
+import { distinctNames, sortByName } from '@/hooks/useFarmLists';
 import { useNow } from '@/hooks/useNow';
 import { useFarm, useOnline } from '@/store/hooks';
 import { useOlderBatchesInfiniteQuery } from '../store/batchApi';
@@ -75,7 +67,7 @@ export function useBatchList({ status, species, search }: BatchFilter): BatchLis
   return {
     batches: known.filter(fits),
     hiddenBreaches: onDevice.filter((batch) => batch.hold_breach && batch.status !== 'closed' && !fits(batch)),
-    species: sortByName(distinctTexts([...known.map((batch) => batch.species), species]), (name) => name),
+    species: distinctNames([...known.map((batch) => batch.species), species]),
     older: hasFailed ? 'failed' : isLoading ? 'loading' : hasNextPage ? 'more' : 'complete',
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
     retry: () => void refetch(),

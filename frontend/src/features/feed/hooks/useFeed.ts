@@ -1,5 +1,4 @@
 import {
-  distinctTexts,
   farmDay,
   inOrderOfUse,
   isStocked,
@@ -11,7 +10,7 @@ import {
   type FeedTable,
 } from '@aquafarm/domain';
 import { useMemo } from 'react';
-import { sortByName, useBatches } from '@/hooks/useFarmLists';
+import { distinctNames, sortByName, useBatches } from '@/hooks/useFarmLists';
 import { useZone } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useFarm } from '@/store/hooks';
@@ -39,10 +38,6 @@ export function useLots(): FeedLot[] {
 export function useCover(): Cover[] {
   const [lots, tables, batches, today] = [useLots(), useFeedTables(), useBatches(), useToday()];
   return useMemo(() => stockCover(lots, tables, batches, today), [lots, tables, batches, today]);
-}
-
-function distinctNames(names: string[]): string[] {
-  return sortByName(distinctTexts(names), (name) => name);
 }
 
 /** Lots and tables meet by product name, so forms offer the names in use. */
