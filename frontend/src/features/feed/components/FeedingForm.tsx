@@ -10,7 +10,6 @@ import {
   lotToUse,
   rationAt,
   recordId,
-  sameText,
   spanOfDay,
   toGrams,
   type Book,
@@ -36,6 +35,12 @@ import { DayTotal, RationFigures } from './rationCards';
 const moment = fields.instant().required(fields.REQUIRED);
 const formSchema = feedingSchema.shape({ at: moment, reason: fields.text() });
 
+interface DaySoFar {
+  day: Day;
+  ration: Ration | null;
+  fed_g: number;
+}
+
 export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'feeding'> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -47,15 +52,14 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
 
   // The day's other feedings: not the one corrected, nor this one once it is queued.
   const blank = draft.toEntry({ type: 'feeding', batch_id, at: now(), payload: { feed_lot_id: '', kg: 0 } });
-  const dayAt = (at: Instant): { day: Day; ration: Ration | null; fed_g: number } => {
+  const dayAt = (at: Instant): DaySoFar => {
     const day = farmDay(at, farm.tz);
     const feedings = feedingsIn(book, spanOfDay(day, farm.tz));
     const others = feedings.filter(({ id }) => id !== original?.id && id !== recordId(blank));
     return { day, ration: rationAt(tables, book, at, farm.tz), fed_g: gramsOf(others) };
   };
 
-  const suggestAt = (at: Instant): { feed_lot_id: string | null; kg: number | null } => {
-    const { day, ration, fed_g } = dayAt(at);
+  const suggestFor = ({ day, ration, fed_g }: DaySoFar): { feed_lot_id: string | null; kg: number | null } => {
     const lastLot = feed_lots[asFeeding(book.lines.findLast(asFeeding))?.payload.feed_lot_id ?? ''];
     const lot = lotToUse(lots, ration?.product ?? lastLot?.product, day);
     return { feed_lot_id: lot?.id ?? null, kg: (ration && kgLeft(ration, fed_g)) || null };
@@ -64,13 +68,14 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
   const [defaults] = useState(() => {
     if (start) return { note: '', ...start.payload, at: start.at, reason: draft.reason ?? '' };
     const at = now();
-    return { ...suggestAt(at), at, note: '', reason: '' };
+    return { ...suggestFor(dayAt(at)), at, note: '', reason: '' };
   });
   const form = useSchemaForm(formSchema, defaults);
   const { touchedFields } = form.formState;
   const [feedLotId, kg, at] = useWatch({ control: form.control, name: ['feed_lot_id', 'kg', 'at'] });
-  const shownAt = moment.isValidSync(at) ? at : defaults.at;
-  const [{ day, ration, fed_g }, suggested] = [dayAt(shownAt), suggestAt(shownAt)];
+  const shown = dayAt(moment.isValidSync(at) ? at : defaults.at);
+  const { day, ration, fed_g } = shown;
+  const suggested = suggestFor(shown);
   const lot = feed_lots[feedLotId ?? ''];
   const offered = lots.filter((other) => other === lot || other.kg_on_hand > 0 || !isExpired(other, day));
 
@@ -78,7 +83,7 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
   const followDay = (): void => {
     const moved = form.getValues('at');
     if (start || !moment.isValidSync(moved)) return;
-    const next = suggestAt(moved);
+    const next = suggestFor(dayAt(moved));
     if (kg === suggested.kg && !touchedFields.kg) form.setValue('kg', next.kg);
     if (feedLotId === suggested.feed_lot_id) form.setValue('feed_lot_id', next.feed_lot_id);
   };
@@ -91,9 +96,9 @@ export function FeedingForm({ book, draft }: { book: Book; draft: EventDraft<'fe
 
   // Once this feeding is queued or on record, the lot's kg no longer include it.
   const isDrawn = Boolean(start) || book.lines.some(({ id }) => id === recordId(blank));
-  const hasNextLot =
-    lot && lots.some((other) => other !== lot && other.kg_on_hand > 0 && sameText(other.product, lot.product));
-  const lastKg = hasNextLot && !isDrawn && lot.kg_on_hand < (kg ?? 0) ? lot.kg_on_hand : 0;
+  const otherLots = lots.filter((other) => other !== lot);
+  const nextLot = lot && lotToUse(otherLots, lot.product, day);
+  const lastKg = nextLot && !isDrawn && lot.kg_on_hand < (kg ?? 0) ? lot.kg_on_hand : 0;
 
   const receive: WayOut = {
     label: t('feed.stock.receiveStock'),
