@@ -13,8 +13,9 @@ interface PlainField {
   fallback: unknown;
 }
 
-/** Null if a field has a test of its own besides its rule. */
+/** Null if the record has a test of its own, or a field has one besides its rule. */
 function plainFields(record: AnyObjectSchema): PlainField[] | null {
+  if (record.describe().tests.length) return null;
   const fields: PlainField[] = [];
   for (const [key, schema] of Object.entries(record.fields as Record<string, Schema>)) {
     const { meta, tests, default: fallback } = schema.describe();

@@ -53,3 +53,9 @@ test('a record with a test across its fields is left to yup', () => {
   const payload = { kind: 'treatment', start: '2025-03-02', end: '2025-03-01', withdrawal_days: 5 };
   assert.throws(() => parseQuickly(domain.healthSchema, payload), /end must not be before the start/);
 });
+
+test('a record with a test of its own is left to yup', () => {
+  const schema = domain.recountSchema.test('never', () => false);
+  assert.deepEqual(quickPass(domain.recountSchema, { count: 5 }), { count: 5 });
+  assert.equal(quickPass(schema, { count: 5 }), undefined);
+});
