@@ -1,4 +1,5 @@
 import {
+  beganWithStocking,
   foldText,
   receiverOf,
   statusOf,
@@ -18,7 +19,7 @@ export function batchOfRow({ record }: Pick<BatchRow, 'record'>): Batch {
 /** The columns by which batches are looked up. */
 export function lookupColumns(batch: Batch): Omit<BatchRow, 'id' | 'farm_id' | 'created_rev' | 'rev' | 'record'> {
   const { code, removed, state } = batch;
-  const isStocking = state.totals.stocked > 0;
+  const isStocking = beganWithStocking(state);
   return {
     code,
     // A deleted stocking frees its code; a child's is never used again.

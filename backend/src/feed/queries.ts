@@ -1,4 +1,12 @@
-import { spanOfDay, stockCover, type Batch, type Cover, type Day, type FeedTable } from '@aquafarm/domain';
+import {
+  beganWithStocking,
+  spanOfDay,
+  stockCover,
+  type Batch,
+  type Cover,
+  type Day,
+  type FeedTable,
+} from '@aquafarm/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { batchOfRow } from '../batches/rows';
 import { compiledOnce } from '../db/compiled';
@@ -53,5 +61,5 @@ export async function unfedBatches(db: Db, farmId: string, day: Day, tz: string)
       ),
     )
     .execute();
-  return rows.map(batchOfRow).filter(({ state }) => state.totals.stocked > 0 || state.start.at < from);
+  return rows.map(batchOfRow).filter(({ state }) => beganWithStocking(state) || state.start.at < from);
 }

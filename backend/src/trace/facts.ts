@@ -1,5 +1,6 @@
 import {
   LAST_PLACE,
+  beganWithStocking,
   farmDay,
   foldText,
   harvestHistory,
@@ -44,7 +45,9 @@ async function gatherFacts(
   const harvests = await liveHarvests(db).where('batch_id', '=', batch.id).orderBy('at').orderBy('seq').execute();
   // What happened after the last harvest happened to fish that nobody has bought.
   const upstream = upstreamOf(await linksFrom(db, [batch.id], 'up'), batch.id, harvests.at(-1) ?? LAST_PLACE);
-  const stockings = [...(await getBatches(db, upstream.keys())).values()].filter(({ state }) => state.totals.stocked);
+  const stockings = [...(await getBatches(db, upstream.keys())).values()].filter(({ state }) =>
+    beganWithStocking(state),
+  );
   return {
     code: batch.code,
     species: batch.state.species,

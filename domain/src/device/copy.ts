@@ -3,7 +3,7 @@ import type { Instant } from '../days';
 import type { Farm, Unit } from '../farms/schemas';
 import type { FeedLot, FeedTable } from '../feed';
 import { sameText } from '../input/text';
-import { isStocked, type Batch } from '../ledger/batch';
+import { beganWithStocking, isStocked, type Batch } from '../ledger/batch';
 import { bookAtEnd, reaches, stateBefore, withLine, type Book } from '../ledger/book';
 import { batchesOf, type LedgerEvent } from '../ledger/events';
 import type { Verdict } from '../ledger/judge';
@@ -90,13 +90,14 @@ export function shortenBook(book: SharedBook, from: Instant, tz: string): Shared
 
 export function sourceOfBooks(books: ById<Book>, tz: string): LedgerSource {
   // A deleted stocking frees its code; a deleted split does not.
-  const all = (): Book[] => Object.values(books).filter(({ batch }) => !batch.removed || !batch.state.totals.stocked);
+  const all = (): Book[] =>
+    Object.values(books).filter(({ batch }) => !batch.removed || !beganWithStocking(batch.state));
   return {
     tz,
     batch: (id) => books[id]?.batch,
     book: (batch, from) => bookAtEnd(batch, from) ?? (books[batch.id] as Book),
     codeOwner: (code) => all().find(({ batch }) => sameText(batch.code, code))?.batch.id,
-    stockings: () => all().filter(({ batch }) => batch.state.totals.stocked > 0).length,
+    stockings: () => all().filter(({ batch }) => beganWithStocking(batch.state)).length,
   };
 }
 

@@ -111,6 +111,11 @@ export function statusOf({ closed, state }: Pick<Batch, 'closed' | 'state'>): Ba
   return state.count === 0 && state.totals.harvested > 0 ? 'harvested' : 'active';
 }
 
+/** False for a batch that was split off another. */
+export function beganWithStocking(state: BatchState): boolean {
+  return state.totals.stocked > 0;
+}
+
 /** Whether the batch takes up its unit and needs feeding. */
 export function isStocked(batch: Batch): boolean {
   return !batch.removed && !batch.closed && batch.state.count > 0;

@@ -1,7 +1,7 @@
 import { farmDay } from '../days';
 import { holdAt, isQuarantine, type Hold } from '../holds/holds';
 import { sameText } from '../input/text';
-import type { Batch } from '../ledger/batch';
+import { beganWithStocking, type Batch } from '../ledger/batch';
 import type { Book } from '../ledger/book';
 import type { LedgerEvent } from '../ledger/events';
 import type { Slip } from './kinds';
@@ -39,8 +39,9 @@ export function withdrawalSlips(books: Book[], { id, payload }: LedgerEvent<'hea
 
 /** A record whose fish were in another batch on its first day. It would leave treated fish free to harvest. */
 export function wrongBatchSlips({ state }: Batch, { payload }: LedgerEvent<'health'>, tz: string): Slip[] {
-  const { start, emptied_at, totals } = state;
+  const { start, emptied_at } = state;
   if (emptied_at && farmDay(emptied_at, tz) < payload.start) return [{ kind: 'after_emptied', at: emptied_at }];
   // What stocked fish were given at the hatchery has no earlier batch to go to.
-  return !totals.stocked && payload.start < farmDay(start.at, tz) ? [{ kind: 'before_split', at: start.at }] : [];
+  if (beganWithStocking(state)) return [];
+  return payload.start < farmDay(start.at, tz) ? [{ kind: 'before_split', at: start.at }] : [];
 }

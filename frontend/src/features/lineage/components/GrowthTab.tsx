@@ -1,4 +1,5 @@
 import {
+  beganWithStocking,
   codeIn,
   growthInBook,
   type GrowthCurve,
@@ -82,7 +83,7 @@ function Growth({ book }: { book: SharedBook }): ReactElement {
   const curveOnDevice = useCurveOnDevice();
   const canSample = useCan('manage_batches') && !batch.closed && batch.state.count > 0;
   // A stocked batch whose whole ledger is on the device has nothing more on the server.
-  const isWhole = !book.opening && batch.state.totals.stocked > 0;
+  const isWhole = !book.opening && beganWithStocking(batch.state);
   if (!data && !isOutOfReach && !isWhole) return <Loading />;
 
   const curve = isWhole || !data ? curveOnDevice(book) : data;
