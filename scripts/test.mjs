@@ -1,6 +1,7 @@
 // npm test [-- suite [filter…]] runs every suite, or one suite's files whose path has a filter in it.
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { bundleForNode } from './lib/bundle.mjs';
 import { ensureChromium, findChromium } from './lib/chromium.mjs';
 import { findPostgres, startPostgres } from './lib/postgres.mjs';
 import { ROOT, run } from './lib/run.mjs';
@@ -9,22 +10,30 @@ import { buildServer, install, installAndBuild } from './lib/steps.mjs';
 
 const [chosen, ...filters] = process.argv.slice(2);
 
-/** @type {(folder: string, env?: NodeJS.ProcessEnv) => void} */
-function nodeTests(folder, env) {
-  const files = filesIn(join(ROOT, folder), new Set(['node_modules'])).filter(
+/** @type {(folder: string, env?: NodeJS.ProcessEnv) => Promise<void>} */
+async function nodeTests(folder, env) {
+  const entryPoints = filesIn(join(ROOT, folder), new Set(['node_modules'])).filter(
     (file) => file.endsWith('.test.ts') && (!filters.length || filters.some((part) => file.includes(part))),
   );
+  if (!entryPoints.length) {
+    console.error(`No test file in ${folder} has ${filters.join(' or ')} in its path.`);
+    process.exit(2);
+  }
+  // Each file has a process of its own, which starts several times sooner from a bundle.
+  const outdir = '.cache/tests';
+  await bundleForNode({ entryPoints, outdir, sourcemap: true, sourcesContent: false });
+  const files = filesIn(join(ROOT, outdir), new Set()).filter((file) => file.endsWith('.test.mjs'));
   // By default Node leaves a core idle, and these tests also wait on servers and disks.
   const options = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism() + 1}`];
-  run(process.execPath, ['--import', 'tsx', ...options, ...files], { env });
+  run(process.execPath, ['--enable-source-maps', ...options, ...files], { env });
 }
 
 const SUITES = {
   domain: () => nodeTests('domain'),
   async api() {
     await buildServer();
-    nodeTests('backend');
-    if (!filters.length) nodeTests('demo');
+    await nodeTests('backend');
+    if (!filters.length) await nodeTests('demo');
   },
   async postgres() {
     if (findPostgres()) return nodeTests('backend/src', { TEST_DATABASE_URL: (await startPostgres()).url });

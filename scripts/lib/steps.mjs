@@ -1,6 +1,7 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { bundleForNode } from './bundle.mjs';
 import { expoExport } from './expo.mjs';
 import { ROOT, run } from './run.mjs';
 import { filesIn, whenStale } from './stale.mjs';
@@ -14,26 +15,10 @@ export function install() {
 
 export function buildServer() {
   const inputs = ['package.json', 'package-lock.json', 'domain/src', 'backend/src'];
-  return whenStale({ label: 'Building the server', folder: 'dist/server', inputs }, async () => {
-    const { build } = await import('esbuild');
-    rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true });
-    await build({
-      absWorkingDir: ROOT,
-      entryPoints: ['backend/src/cli/main.ts', 'backend/src/cli/serverThread.ts'],
-      outdir: 'dist/server',
-      outExtension: { '.js': '.mjs' },
-      bundle: true,
-      splitting: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
-      external: ['better-sqlite3', 'pg-native'],
-      // The bundled CommonJS packages call require.
-      banner: {
-        js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
-      },
-    });
-  });
+  const entryPoints = ['backend/src/cli/main.ts', 'backend/src/cli/serverThread.ts'];
+  return whenStale({ label: 'Building the server', folder: 'dist/server', inputs }, () =>
+    bundleForNode({ entryPoints, outdir: 'dist/server' }),
+  );
 }
 
 export function buildWeb() {

@@ -15,7 +15,7 @@ test('a queue kept by release 0.1.0 opens, counts, and is sent', async (t) => {
   const phone = await Phone.of(farm);
   // The ids that the server makes stand in the file by name.
   const ids: Record<string, string> = { USER: user, FARM: farm.id, UNIT: unit, LOT: lot };
-  const kept = readFileSync(new URL('queue-0.1.0.json', import.meta.url), 'utf8')
+  const kept = readFileSync('backend/tests/device/queue-0.1.0.json', 'utf8')
     .replace(/SHORT_(USER|FARM)/g, (_, name) => ids[name].slice(-12))
     .replace(/USER|UNIT|LOT/g, (name) => ids[name]);
   for (const [key, value] of Object.entries(JSON.parse(kept))) phone.disk.values.set(key, JSON.stringify(value));

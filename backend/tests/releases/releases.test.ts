@@ -9,11 +9,11 @@ import { migrate } from '../../src/db/migrate';
 import { Caller, FarmCaller, PASSWORD } from '../../testing/client';
 import { aquafarm, scratchFolder, serve } from '../testing/command';
 
-const HERE = new URL('.', import.meta.url);
+const HERE = 'backend/tests/releases';
 
 function unpack(name: string) {
   const DATA_DIR = scratchFolder();
-  writeFileSync(sqliteFile(DATA_DIR), gunzipSync(readFileSync(new URL(name, HERE))));
+  writeFileSync(sqliteFile(DATA_DIR), gunzipSync(readFileSync(join(HERE, name))));
   return { DATA_DIR };
 }
 

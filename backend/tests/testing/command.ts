@@ -4,13 +4,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import type { TestContext } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { Caller } from '../../testing/client';
 
-const BIN = fileURLToPath(new URL('../../../bin/aquafarm.mjs', import.meta.url));
+const BIN = resolve('bin/aquafarm.mjs');
 
 const scratch = mkdtempSync(join(tmpdir(), 'aquafarm-test-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
