@@ -6,4 +6,5 @@ import { install } from './lib/steps.mjs';
 await install();
 // Hermes's compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-expoExport(['--platform', 'ios', '--platform', 'android', ...bytecode, '--output-dir', join(ROOT, 'dist/phones')]);
+const options = [...bytecode, ...process.argv.slice(2)];
+expoExport(['--platform', 'ios', '--platform', 'android', ...options, '--output-dir', join(ROOT, 'dist/phones')]);
