@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { FarmCaller } from '../backend/testing/client';
 import { type App, ago, dayAgo, eventInput, expect, test } from './support';
 
 const shown = (day: string) =>
@@ -106,16 +107,20 @@ test('a late entry goes to the batch that was in the unit then, unless a later e
   await expect.poll(async () => (await farm.batch(old)).totals).toMatchObject({ dead: 8, count_difference: -2 });
 });
 
-test('an entry older than the ledger on the phone waits for the server offline, and is judged online', async ({
-  app,
-  farm,
-  context,
-}) => {
+async function enterDeathsInLongBatch(app: App, farm: FarmCaller) {
   const batch = await farm.stock(ago(150), 1000, 10);
   const deaths = Array.from({ length: 120 }, (_, n) => eventInput(batch, 'mortality', ago(120 - n), { count: 1 }));
   await farm.post('/sync', { records: deaths.map((body) => ({ path: '/events', body })) });
   await app.open(farm, `mortality-form?batchId=${batch}`);
   await app.fill({ 'Dead fish': '5' });
+}
+
+test('an entry older than the ledger on the phone waits for the server offline, and is judged online', async ({
+  app,
+  farm,
+  context,
+}) => {
+  await enterDeathsInLongBatch(app, farm);
   await context.setOffline(true);
   await app.pickDay('Date', dayAgo(130));
   await app.sees('only the server can check it');
@@ -125,6 +130,15 @@ test('an entry older than the ledger on the phone waits for the server offline, 
   await app.pickDay('Date', dayAgo(150));
   await app.fill({ Time: '08:00' });
   await app.sees(`began only on ${shown(dayAgo(150))}, 09:00`);
+});
+
+test('older records are fetched again after a gap in the signal that no round met', async ({ app, farm, page }) => {
+  await enterDeathsInLongBatch(app, farm);
+  await page.route('**/book?*', (route) => route.abort());
+  await Promise.all([page.waitForEvent('requestfailed'), app.pickDay('Date', dayAgo(130))]);
+  await app.sees('only the server can check it');
+  await page.unrouteAll({ behavior: 'wait' });
+  await app.sees('995 fish, 9.95 kg after this');
 });
 
 test('a round saves the deaths of several units together, and names the batch that is overdrawn', async ({

@@ -1,6 +1,7 @@
 import { placeBefore, reaches, type FarmCopy, type Instant } from '@aquafarm/domain';
 import { useEffect } from 'react';
 import { useDevice } from '@/features/sync/components/DeviceProvider';
+import { Pacer } from '@/features/sync/device/pacing';
 import { useOnline } from '@/store/hooks';
 
 /** A batch's ledger from an instant on. */
@@ -14,7 +15,7 @@ export function isOnDevice({ books }: FarmCopy, { batchId, from }: Stretch): boo
   return book !== undefined && reaches(book, placeBefore(from));
 }
 
-/** Fetches stretches that the device lacks, when there is signal. */
+/** Fetches stretches that the device lacks, when there is signal. Till then, only the server can judge the entry. */
 export function useLedgerReach(missing: Stretch[]): void {
   const device = useDevice();
   const isOnline = useOnline();
@@ -22,9 +23,15 @@ export function useLedgerReach(missing: Stretch[]): void {
   const wanted = JSON.stringify(Object.fromEntries(latestFirst.map(({ batchId, from }) => [batchId, from])));
   useEffect(() => {
     if (!isOnline) return;
-    for (const [batchId, from] of Object.entries<Instant>(JSON.parse(wanted))) {
-      // Without it the form still works, and says that only the server can judge.
-      device.fetchBook(batchId, from).catch(() => undefined);
-    }
+    const stretches = Object.entries<Instant>(JSON.parse(wanted));
+    // A gap in the signal between two rounds never shows as offline, so these calls need a backoff of their own.
+    const pacer = new Pacer(async (): Promise<boolean> => {
+      const calls = await Promise.allSettled(stretches.map(([batchId, from]) => device.fetchBook(batchId, from)));
+      const hasAll = calls.every(({ status }) => status === 'fulfilled');
+      if (hasAll) pacer.stop();
+      return hasAll;
+    });
+    pacer.wake();
+    return () => pacer.stop();
   }, [device, isOnline, wanted]);
 }
