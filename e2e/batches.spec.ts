@@ -286,6 +286,23 @@ test('an inherited hold shows on the card, the summary and the Health tab, where
   expect((await farm.batch(child)).hold.allowed_on).toBe(dayAgo(-20));
 });
 
+test('a dose that could not be read from the server is said to be missing, and can be read again', async ({
+  app,
+  farm,
+  page,
+}) => {
+  const batch = await farm.stock(ago(150), 1000, 10);
+  await farm.enter(batch, 'health', ago(140), treatment(140, 135, 20));
+  await enterAll(farm, oneDeathADay(batch, 120, 120));
+  await page.route(`**/batches/${batch}/timeline?*`, (route) => route.abort());
+  await app.open(farm, detail(batch, 'health'));
+  await app.sees('The doses of older records come from the server');
+  await page.unrouteAll({ behavior: 'wait' });
+  await app.tap('Retry');
+  await app.seesFigure('Dose', '10 mg/kg');
+  await expect(app.button('Retry')).toBeHidden();
+});
+
 test('a breached harvest is on the card and the summary, however old, with no signal too', async ({
   app,
   farm,

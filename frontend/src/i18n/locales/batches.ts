@@ -160,6 +160,7 @@ export const en = {
     noneHint: 'A record holds its fish until its withdrawal is over, wherever they move.',
     clear: 'Nothing holds these fish today.',
     asOfSync: 'With no signal, holds are known as of the last sync.',
+    dosesNeedSignal: 'The doses of older records come from the server, and need a signal.',
     noEnd: 'No end yet',
     inherited: 'Inherited from {{code}}',
     phase: {
@@ -340,6 +341,7 @@ export const fr: typeof en = {
     noneHint: 'Une fiche bloque ses poissons jusqu’à la fin du délai d’attente, où qu’ils aillent.',
     clear: 'Rien ne bloque ces poissons aujourd’hui.',
     asOfSync: 'Sans réseau, les blocages sont ceux de la dernière synchronisation.',
+    dosesNeedSignal: 'Les doses des fiches anciennes viennent du serveur et demandent du réseau.',
     noEnd: 'Pas encore de fin',
     inherited: 'Hérité de {{code}}',
     phase: {

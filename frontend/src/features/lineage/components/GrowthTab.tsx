@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { Button, Card, Icon, Loading, Screen, Text } from '@/components';
 import { EVENT_ICONS } from '@/constants/icons';
 import { WithBook } from '@/features/batches/components/WithBook';
+import { NeedsSignal } from '@/features/sync/components/NeedsSignal';
 import { useFormat, useZone } from '@/hooks/useFormat';
 import { useCan, useFarm } from '@/store/hooks';
 import { useGrowthCurveQuery } from '../store/lineageApi';
@@ -22,7 +23,6 @@ import { useServerAnswer } from '../useServerAnswer';
 import { Entry } from './Entry';
 import { GrowthChart, markIcon } from './GrowthChart';
 import { LongList } from './LongList';
-import { NeedsSignal } from './NeedsSignal';
 
 function WeighingRow({ point }: { point: GrowthPoint }): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRows, Card, Loading, Screen, type Action } from '@/components';
 import { WithBook } from '@/features/batches/components/WithBook';
+import { NeedsSignal } from '@/features/sync/components/NeedsSignal';
 import { useCan } from '@/store/hooks';
 import { FamilyPicture } from '../picture/FamilyPicture';
 import { useFamilyQuery } from '../store/lineageApi';
 import { useLineageWords } from '../useLineageWords';
 import { useRecordRecall } from '../useRecordRecall';
 import { useServerAnswer } from '../useServerAnswer';
-import { NeedsSignal } from './NeedsSignal';
 import { ShareBar } from './ShareBar';
 import { UnitHistory } from './UnitHistory';
 

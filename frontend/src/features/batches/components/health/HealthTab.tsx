@@ -12,6 +12,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Notice, Screen } from '@/components';
+import { NeedsSignal } from '@/features/sync/components/NeedsSignal';
 import { useSyncedText } from '@/features/sync/hooks/useSyncedText';
 import { useNow } from '@/hooks/useNow';
 import { useCan, useFarm, useOnline } from '@/store/hooks';
@@ -39,9 +40,9 @@ export function HealthTab({ book }: { book: SharedBook }): ReactElement {
   // A batch carries the days of each record. Its dose is in the event, which the phone may no longer have.
   const onDevice = ({ id, batch_id }: HealthRecord): LedgerEvent | undefined =>
     books[batch_id]?.lines.find((line) => line.id === id);
-  const stored = useHealthEntriesQuery(batch.health.every(onDevice) ? skipToken : batch.id).currentData?.items;
+  const query = useHealthEntriesQuery(batch.health.every(onDevice) ? skipToken : batch.id);
   const eventOf = (record: HealthRecord): LedgerEvent | undefined =>
-    onDevice(record) ?? stored?.find(({ id }) => id === record.id);
+    onDevice(record) ?? query.currentData?.items.find(({ id }) => id === record.id);
 
   const isOver = (record: HealthRecord): number => Number(healthPhaseOn(record, today) === 'released');
   const records = [...batch.health].reverse().sort((a, b) => isOver(a) - isOver(b));
@@ -51,6 +52,9 @@ export function HealthTab({ book }: { book: SharedBook }): ReactElement {
       {count_current > 0 && hold && <HoldNotice hold={hold} batchId={batch.id} />}
       {count_current > 0 && !hold && records.length > 0 && <Notice tone="green" text={t('batches.health.clear')} />}
       {!isOnline && <Notice icon="cloud-offline-outline" title={syncedText} text={t('batches.health.asOfSync')} />}
+      {query.isError && !records.every(eventOf) && (
+        <NeedsSignal text={t('batches.health.dosesNeedSignal')} query={query} />
+      )}
       {records.map((record) => (
         <HealthCard key={record.id} batchId={batch.id} record={record} event={eventOf(record)} today={today} />
       ))}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { useDevice } from '@/features/sync/components/DeviceProvider';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { toFailure } from '@/services/http';
+import { useDevice } from './DeviceProvider';
 
 interface NeedsSignalProps {
   /** What is missing from the screen. */
