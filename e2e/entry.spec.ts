@@ -132,6 +132,15 @@ test('an entry older than the ledger on the phone waits for the server offline, 
   await app.sees(`began only on ${shown(dayAgo(150))}, 09:00`);
 });
 
+test('older records are fetched once for a form and its preview', async ({ app, farm, page }) => {
+  await enterDeathsInLongBatch(app, farm);
+  const urls: string[] = [];
+  page.on('request', (request) => urls.push(request.url()));
+  await app.pickDay('Date', dayAgo(130));
+  await app.sees('995 fish, 9.95 kg after this');
+  expect(urls.filter((url) => url.includes('/book?'))).toHaveLength(1);
+});
+
 test('older records are fetched again after a gap in the signal that no round met', async ({ app, farm, page }) => {
   await enterDeathsInLongBatch(app, farm);
   await page.route('**/book?*', (route) => route.abort());

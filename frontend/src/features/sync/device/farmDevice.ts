@@ -44,6 +44,8 @@ export class FarmDevice {
   private copy: FarmCopy | null = null;
   /** Books fetched on demand. They can be of any size, so they stay off the disk. */
   private fetched: ById<SharedBook> = {};
+  /** Calls under way. Two parts of a form may ask for one book at once. */
+  private readonly bookCalls = new Map<string, Promise<SharedBook>>();
   private overlay: Overlay | null = null;
   private isOpen = false;
   private isOutboxStale = true;
@@ -128,7 +130,11 @@ export class FarmDevice {
 
   /** Brings a batch that the copy lacks, or its ledger from further back, into the copy. */
   async fetchBook(batchId: string, from?: Instant): Promise<void> {
-    const book = await this.send<SharedBook>({ url: `/batches/${batchId}/book`, params: { from } });
+    const key = [batchId, from].join();
+    const call =
+      this.bookCalls.get(key) ?? this.send<SharedBook>({ url: `/batches/${batchId}/book`, params: { from } });
+    this.bookCalls.set(key, call);
+    const book = await call.finally(() => this.bookCalls.delete(key));
     // A book ahead of the copy could hold a record that the outbox still counts as well.
     if (book.rev > (this.copy?.rev ?? 0)) await this.sync();
     if (!this.copy || book.rev > this.copy.rev) throw this.state.failure ?? CLOSED;
